@@ -1,0 +1,9 @@
+export const MAX_TITLE_LENGTH = 200;
+export const MAX_NOTES_LENGTH = 2_000;
+export const MAX_HEADS_UP_MIN = 1_440;
+export const MIN_NUDGE_MIN = 5;
+export const MAX_NUDGE_MIN = 240;
+export const MAX_DISPLAY_NAME_LENGTH = 60;
+export const MAX_OPEN_TASK_COUNT = 5_000;
+export const MAX_SYNC_MUTATION_COUNT = 200;
+export const MAX_REQUEST_BYTE_COUNT = 1_048_576;

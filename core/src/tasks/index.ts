@@ -1,0 +1,15 @@
+export {
+  advanceTask,
+  advanceTasks,
+  createSuccessor,
+  getMissedDeadlineMs,
+  getSuccessorId,
+  isActiveTask,
+} from './advanceTask';
+export * from './applyTaskMutation';
+export * from './applyTaskMutations';
+export * from './lastWriteWins';
+export { MutationRejectedError, type RejectionCode } from './occurrenceChain';
+export * from './retention';
+export { createOwnOrigin, type TaskOrigin } from './seriesMutations';
+export { getEditedSchedule } from './updateMutation';

@@ -1,0 +1,54 @@
+import { getInitialSchedule } from '../recurrence';
+import type { Task, TaskMutation } from '../schemas';
+import { getLatestTimestamp, isLatestWrite } from './lastWriteWins';
+
+/** The fields of a new task that come from the caller's identity and not from the draft. */
+export type TaskOrigin = Pick<Task, 'ownerId' | 'creatorId' | 'spaceId' | 'createdVia'>;
+
+/** Returns the origin of a task that `userId` creates for themselves. */
+export function createOwnOrigin(userId: string, createdVia: Task['createdVia']): TaskOrigin {
+  return { ownerId: userId, creatorId: userId, spaceId: null, createdVia };
+}
+
+export function createFirstOccurrence(
+  { taskId, draft, updatedAt }: Extract<TaskMutation, { type: 'create' }>,
+  origin: TaskOrigin,
+): Task {
+  return {
+    id: taskId,
+    seriesId: taskId,
+    occurrenceIndex: 0,
+    ...origin,
+    title: draft.title,
+    notes: draft.notes,
+    ...getInitialSchedule(draft, new Date(updatedAt)),
+    level: draft.level,
+    headsUpMin: draft.headsUpMin,
+    nudgeMin: draft.nudgeMin,
+    status: 'open',
+    snoozeUntil: null,
+    completedAt: null,
+    missedAt: null,
+    dismissedAt: null,
+    deletedAt: null,
+    hasUserChanges: true,
+    updatedAt,
+    fieldUpdatedAt: {},
+  };
+}
+
+export function deleteSeries(occurrences: Task[], updatedAt: string): Task[] {
+  return occurrences.map(task =>
+    task.deletedAt !== null && task.deletedAt >= updatedAt
+      ? task
+      : { ...task, deletedAt: updatedAt, updatedAt: getLatestTimestamp(updatedAt, task.updatedAt) },
+  );
+}
+
+export function restoreSeries(occurrences: Task[], updatedAt: string): Task[] {
+  return occurrences.map(task =>
+    task.deletedAt !== null && isLatestWrite(updatedAt, task.deletedAt)
+      ? { ...task, deletedAt: null, updatedAt: getLatestTimestamp(updatedAt, task.updatedAt) }
+      : task,
+  );
+}

@@ -1,0 +1,3 @@
+export * from './durations';
+export { normalizeTimezone } from './timezoneNames';
+export * from './wallClock';

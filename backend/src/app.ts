@@ -1,0 +1,74 @@
+import { MAX_REQUEST_BYTE_COUNT } from '@duebell/core';
+import helmet from '@fastify/helmet';
+import Fastify, { type FastifyInstance, type FastifyServerOptions, type LogLevel } from 'fastify';
+import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+
+import { registerAccountRoutes } from './accounts/routes';
+import { addAuthenticationHook } from './auth/guard';
+import type { IdentityProviders } from './auth/identityProvider';
+import { registerAuthRoutes } from './auth/routes';
+import type { Clock } from './clock';
+import type { RoutePlugin, ServiceContext } from './context';
+import { createPool, getDatabase } from './database/connection';
+import { migrateDatabase } from './database/migrate';
+import { handleError } from './errorHandler';
+import { NotFoundError } from './errors';
+import { buildLoggerOptions } from './logging';
+import { createRealtimeEmitter } from './realtime/emitter';
+import { authenticateSockets, createSocketServer } from './realtime/socketServer';
+import { registerSyncRoutes } from './sync/routes';
+
+const POOL_CONNECTION_COUNT = 12;
+
+const ROUTE_PLUGINS: RoutePlugin[] = [
+  registerAuthRoutes,
+  registerAccountRoutes,
+  registerSyncRoutes,
+];
+
+export interface AppDependencies {
+  databaseUrl: string;
+  clock: Clock;
+  identityProviders: IdentityProviders;
+  logLevel: LogLevel;
+  trustProxy?: FastifyServerOptions['trustProxy'];
+}
+
+/** Migrates the database and builds the server. The caller listens and starts the worker. */
+export async function buildApp(
+  dependencies: AppDependencies,
+): Promise<{ app: FastifyInstance; context: ServiceContext }> {
+  const { databaseUrl, logLevel, trustProxy, ...services } = dependencies;
+  const app = Fastify({
+    logger: buildLoggerOptions(logLevel),
+    bodyLimit: MAX_REQUEST_BYTE_COUNT,
+    trustProxy,
+  });
+
+  const pool = createPool(databaseUrl, POOL_CONNECTION_COUNT, app.log);
+  app.addHook('onClose', () => pool.end());
+  await migrateDatabase(pool);
+
+  const io = createSocketServer(app, databaseUrl);
+  const context: ServiceContext = {
+    ...services,
+    pool,
+    database: getDatabase(pool),
+    log: app.log,
+    realtime: createRealtimeEmitter(io),
+  };
+  authenticateSockets(io, context);
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(request => {
+    throw new NotFoundError('route_not_found', `no ${request.method} route matches the path`);
+  });
+  await app.register(helmet);
+  addAuthenticationHook(app, context);
+  for (const plugin of ROUTE_PLUGINS) {
+    app.register(plugin, { context });
+  }
+  return { app, context };
+}

@@ -1,0 +1,20 @@
+import type { FastifyBaseLogger } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { Pool } from 'pg';
+
+import type { IdentityProviders } from './auth/identityProvider';
+import type { Clock } from './clock';
+import type { Database } from './database/connection';
+import type { RealtimeEmitter } from './realtime/emitter';
+
+/** The dependencies of every service function. */
+export interface ServiceContext {
+  pool: Pool;
+  database: Database;
+  clock: Clock;
+  log: FastifyBaseLogger;
+  realtime: RealtimeEmitter;
+  identityProviders: IdentityProviders;
+}
+
+export type RoutePlugin = FastifyPluginAsyncZod<{ context: ServiceContext }>;

@@ -1,0 +1,35 @@
+import type { ServiceContext } from '../context';
+import type { RealtimeEmitter } from '../realtime/emitter';
+import { getDatabase, type Database } from './connection';
+
+export interface Transaction {
+  database: Database;
+  now: Date;
+  /** Queues a Socket.IO event, which is discarded if the transaction rolls back. */
+  emitAfterCommit: RealtimeEmitter['emitToUser'];
+}
+
+/** Runs `work` in one transaction. `work` must not use `context.database`, which is the pool. */
+export async function runTransaction<Result>(
+  context: ServiceContext,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const emitCallbacks: (() => void)[] = [];
+  const client = await context.pool.connect();
+  // The client's own Database, unlike Drizzle's per-transaction one, keeps its prepared statements.
+  const database = getDatabase(client);
+  const transaction: Transaction = {
+    database,
+    now: context.clock.getNow(),
+    emitAfterCommit: (userId, eventName, payload) => {
+      emitCallbacks.push(() => context.realtime.emitToUser(userId, eventName, payload));
+    },
+  };
+  try {
+    const result = await database.transaction(() => work(transaction));
+    emitCallbacks.forEach(emitEvent => emitEvent());
+    return result;
+  } finally {
+    client.release();
+  }
+}

@@ -1,0 +1,83 @@
+import {
+  createOwnOrigin,
+  type MutationResult,
+  type SyncRequest,
+  type SyncResponse,
+  type TaskMutation,
+} from '@duebell/core';
+import { and, eq, inArray } from 'drizzle-orm';
+
+import { updateSettings } from '../accounts/settings';
+import { users, type UserRow } from '../accounts/tables';
+import { lockUser, toUser } from '../accounts/users';
+import type { Session } from '../auth/sessions';
+import type { ServiceContext } from '../context';
+import { getOnlyRow } from '../database/rows';
+import { runTransaction, type Transaction } from '../database/transaction';
+import { ConflictError } from '../errors';
+import { mutateTasks } from '../tasks/service';
+import { readChangePage } from './changes';
+import { mutationResults } from './tables';
+
+/** Applies the mutations that are new, and returns the stored result for each replayed one. */
+async function applyMutationsOnce(
+  transaction: Transaction,
+  user: UserRow,
+  mutations: TaskMutation[],
+): Promise<MutationResult[]> {
+  if (mutations.length === 0) {
+    return [];
+  }
+  const { database, now } = transaction;
+  const mutationIds = mutations.map(mutation => mutation.id);
+  const storedResults = await database
+    .select({ mutationId: mutationResults.mutationId, rejection: mutationResults.rejection })
+    .from(mutationResults)
+    .where(
+      and(eq(mutationResults.userId, user.id), inArray(mutationResults.mutationId, mutationIds)),
+    );
+  const replayedIds = new Set(storedResults.map(result => result.mutationId));
+  const newMutations = mutations.filter(mutation => !replayedIds.has(mutation.id));
+  if (newMutations.length === 0) {
+    return storedResults;
+  }
+
+  const origin = createOwnOrigin(user.id, 'app');
+  const { results } = await mutateTasks(transaction, user, newMutations, origin);
+  await database
+    .insert(mutationResults)
+    .values(results.map(result => ({ ...result, userId: user.id, createdAt: now.toISOString() })))
+    .onConflictDoNothing();
+  return [...storedResults, ...results];
+}
+
+function recordSync({ database, now }: Transaction, userId: string): Promise<UserRow> {
+  return database
+    .update(users)
+    .set({ lastSyncedAt: now.toISOString() })
+    .where(eq(users.id, userId))
+    .returning()
+    .then(getOnlyRow);
+}
+
+/** Applies a device's edits and returns what changed since its cursor, in one transaction. */
+export function syncDevice(
+  context: ServiceContext,
+  session: Session,
+  { cursor, mutations, settings }: SyncRequest,
+): Promise<SyncResponse> {
+  return runTransaction(context, async transaction => {
+    let user = await lockUser(transaction, session.userId);
+    if (cursor > user.syncVersion) {
+      // A database that was restored from a backup is behind its devices.
+      const message = `cursor ${cursor} exceeds the latest version ${user.syncVersion}`;
+      throw new ConflictError('cursor_unknown', message);
+    }
+    if (settings) {
+      user = await updateSettings(transaction, user, settings);
+    }
+    const results = await applyMutationsOnce(transaction, user, mutations);
+    user = await recordSync(transaction, user.id);
+    return { ...(await readChangePage(transaction, user, cursor)), user: toUser(user), results };
+  });
+}

@@ -1,0 +1,14 @@
+import type { AppDependencies } from '../backend/src/app';
+import { systemClock } from '../backend/src/clock';
+import { FakeIdentityProvider } from './FakeIdentityProvider';
+
+/** Returns the backend's dependencies with stand-ins for Apple and Google. */
+export function createDevDependencies(databaseUrl: string): AppDependencies {
+  const identityProvider = new FakeIdentityProvider();
+  return {
+    databaseUrl,
+    clock: systemClock,
+    identityProviders: { apple: identityProvider, google: identityProvider },
+    logLevel: 'warn',
+  };
+}

@@ -1,0 +1,50 @@
+import { normalizeTimezone } from '@duebell/core';
+
+import { appLifecycleAdapter } from '../../frontend/src/platform/appLifecycle';
+import { clipboardAdapter } from '../../frontend/src/platform/clipboard';
+import type { DeviceClock } from '../../frontend/src/platform/clock';
+import type { Connectivity } from '../../frontend/src/platform/connectivity';
+import type { Keychain } from '../../frontend/src/platform/keychain';
+import type { PlatformServices } from '../../frontend/src/platform/platformServices';
+import { storageAdapter } from '../../frontend/src/platform/storage';
+import { testLogin } from '../testLogin';
+
+const clock: DeviceClock = {
+  getNow: () => new Date(),
+  getTimezone: () => normalizeTimezone(new Intl.DateTimeFormat().resolvedOptions().timeZone),
+  uses24HourClock: () => !new Intl.DateTimeFormat([], { hour: 'numeric' }).resolvedOptions().hour12,
+  setTimer: (callback, delayMs) => clearTimeout.bind(window, window.setTimeout(callback, delayMs)),
+};
+
+const connectivity: Connectivity = {
+  addListener: listener => {
+    const subscription = new AbortController();
+    for (const eventName of ['online', 'offline']) {
+      window.addEventListener(eventName, () => listener(navigator.onLine), {
+        signal: subscription.signal,
+      });
+    }
+    listener(navigator.onLine);
+    return () => subscription.abort();
+  },
+};
+
+const keychain: Keychain = {
+  getSessionToken: async () => localStorage.getItem('sessionToken'),
+  setSessionToken: async sessionToken => localStorage.setItem('sessionToken', sessionToken),
+  deleteSessionToken: async () => localStorage.removeItem('sessionToken'),
+};
+
+export const browserPlatform = {
+  os: 'android',
+  apiUrl: import.meta.env.API_URL,
+  appLifecycle: appLifecycleAdapter,
+  clipboard: clipboardAdapter,
+  clock,
+  connectivity,
+  crashReporter: { captureException: console.error },
+  keychain,
+  shareSheet: { shareText: async text => window.alert(text) },
+  signIn: testLogin,
+  storage: storageAdapter,
+} satisfies PlatformServices;

@@ -1,0 +1,69 @@
+@font-face {
+  font-family: PlusJakartaSans-Medium;
+  src: url('../../frontend/src/assets/fonts/PlusJakartaSans-Medium.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-Bold;
+  src: url('../../frontend/src/assets/fonts/PlusJakartaSans-Bold.ttf');
+}
+
+@font-face {
+  font-family: PlusJakartaSans-ExtraBold;
+  src: url('../../frontend/src/assets/fonts/PlusJakartaSans-ExtraBold.ttf');
+}
+
+body {
+  margin: 0;
+  height: 100vh;
+}
+
+#phone {
+  display: flex;
+  height: 100%;
+  overflow: hidden;
+}
+
+#alerts {
+  display: none;
+}
+
+/* A phone draws no focus outline around a text input and no scroll bar. */
+input,
+textarea {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+/* In a wide window the body is the phone, so that modals, which attach to it, stay inside it. */
+@media (min-width: 820px) {
+  html {
+    background: #dde3df;
+  }
+
+  body {
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    margin: 24px 0 0 calc(50vw - 390px);
+    transform: scale(1);
+  }
+
+  body > div,
+  body > div > div {
+    border-radius: 32px;
+    overflow: hidden;
+  }
+
+  #alerts {
+    display: block;
+    position: absolute;
+    top: 0;
+    left: 414px;
+    width: 366px;
+    height: 100%;
+    overflow-y: auto;
+  }
+}

@@ -1,0 +1,34 @@
+import { FakeAppLifecycle } from '../FakeAppLifecycle';
+import { FakeClock } from '../FakeClock';
+import { FakeConnectivity } from '../FakeConnectivity';
+import { FakeKeychain } from '../FakeKeychain';
+import { FakeStorage } from '../FakeStorage';
+
+export interface FakePlatformOptions {
+  os: 'ios' | 'android';
+  apiUrl: string;
+  now: string;
+  timezone: string;
+}
+
+/** Returns the state of a phone that outlives the app's process. */
+export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOptions) {
+  const copiedTexts: string[] = [];
+  const sharedTexts: string[] = [];
+  const reportedErrors: unknown[] = [];
+  return {
+    os,
+    apiUrl,
+    appLifecycle: new FakeAppLifecycle(),
+    clipboard: { copiedTexts, setString: (text: string) => copiedTexts.push(text) },
+    clock: new FakeClock(now, timezone),
+    connectivity: new FakeConnectivity(),
+    crashReporter: {
+      reportedErrors,
+      captureException: (error: unknown) => reportedErrors.push(error),
+    },
+    keychain: new FakeKeychain(),
+    shareSheet: { sharedTexts, shareText: async (text: string) => sharedTexts.push(text) },
+    storage: new FakeStorage(),
+  };
+}

@@ -1,0 +1,40 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+
+import { DuebellApp } from '../../frontend/src/DuebellApp';
+import { startSignedInDevice, type SignedInDeviceOptions, type TestDevice } from './TestDevice';
+import type { TestServer } from './testServer';
+
+/** The backend that the Jest environment started for this test file. */
+export const server: TestServer = globalThis.testServer;
+
+/** Starts a signed-in device, as the platform of the running Jest project. */
+export function startDevice(options: SignedInDeviceOptions = {}) {
+  return startSignedInDevice(server, { os: Platform.OS, ...options });
+}
+
+export async function renderApp(device: TestDevice) {
+  render(<DuebellApp services={device.services} />);
+  await act(async () => undefined);
+}
+
+export async function renderSignedInApp(options: SignedInDeviceOptions = {}) {
+  const device = await startDevice(options);
+  await renderApp(device);
+  return device;
+}
+
+/** Presses the control, then flushes the work that does not wait for the network. */
+export async function pressControl(role: string, name: string | RegExp) {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export async function typeText(label: string, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

@@ -1,0 +1,34 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { buildStyles } from './AppTextInput.styles';
+
+interface AppTextInputProps extends TextInputProps {
+  variant?: TextVariant;
+  ref?: Ref<TextInput>;
+}
+
+/** A borderless input in the app's font and colors. */
+export function AppTextInput({
+  variant = 'body',
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactElement {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  // `lineHeight` is omitted because it misaligns single-line text on iOS.
+  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      placeholderTextColor={palette.mutedText}
+      cursorColor={palette.accent}
+      keyboardAppearance={palette.isDark ? 'dark' : 'light'}
+      style={[styles.input, { fontFamily, fontSize }, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/palette';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { AppText } from '../AppText/AppText';
+import { TouchTarget } from '../TouchTarget/TouchTarget';
+import { buildStyles } from './Chip.styles';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  icon?: LucideIcon;
+  tone?: Tone;
+  isSelected?: boolean;
+  accessibilityLabel?: string;
+}
+
+/** The touch target is taller than the pill, so rows of chips need no row gap. */
+export function Chip({
+  label,
+  onPress,
+  icon: Icon,
+  tone,
+  isSelected,
+  accessibilityLabel = label,
+}: ChipProps): ReactElement {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  const colors = isSelected
+    ? { background: palette.action, text: palette.onAction }
+    : tone && palette.tones[tone];
+  const textColor = colors?.text ?? palette.text;
+  return (
+    <TouchTarget
+      aria-label={accessibilityLabel}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View
+        style={[
+          styles.chip,
+          colors && { backgroundColor: colors.background, borderColor: colors.background },
+        ]}
+      >
+        {Icon && <Icon size={16} color={textColor} />}
+        <AppText variant="detailStrong" color={textColor} style={styles.label}>
+          {label}
+        </AppText>
+      </View>
+    </TouchTarget>
+  );
+}

@@ -1,0 +1,12 @@
+import { useContext } from 'react';
+
+import { ServicesContext } from '../context/ServicesContext';
+import type { AppServices } from '../services/appServices';
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (services === null) {
+    throw new Error('useServices requires a RootProviders ancestor');
+  }
+  return services;
+}

@@ -1,0 +1,29 @@
+import { Platform } from 'react-native';
+
+import { appLifecycleAdapter } from './appLifecycle';
+import { clipboardAdapter } from './clipboard';
+import { clockAdapter } from './clock';
+import { createConnectivityAdapter } from './connectivity';
+import { crashReporterAdapter } from './crashReporter';
+import { keychainAdapter } from './keychain';
+import type { PlatformServices } from './platformServices';
+import { shareSheetAdapter } from './shareSheet';
+import type { PlatformSignIn } from './signIn';
+import { storageAdapter } from './storage';
+
+/** Returns the real adapters. */
+export function createDevicePlatform(apiUrl: string, signIn: PlatformSignIn): PlatformServices {
+  return {
+    os: Platform.OS === 'ios' ? 'ios' : 'android',
+    apiUrl,
+    appLifecycle: appLifecycleAdapter,
+    clipboard: clipboardAdapter,
+    clock: clockAdapter,
+    connectivity: createConnectivityAdapter(apiUrl),
+    crashReporter: crashReporterAdapter,
+    keychain: keychainAdapter,
+    shareSheet: shareSheetAdapter,
+    signIn,
+    storage: storageAdapter,
+  };
+}

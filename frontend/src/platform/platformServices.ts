@@ -1,0 +1,24 @@
+import type { AppLifecycle } from './appLifecycle';
+import type { Clipboard } from './clipboard';
+import type { DeviceClock } from './clock';
+import type { Connectivity } from './connectivity';
+import type { CrashReporter } from './crashReporter';
+import type { Keychain } from './keychain';
+import type { ShareSheet } from './shareSheet';
+import type { PlatformSignIn } from './signIn';
+import type { KeyValueStorage } from './storage';
+
+/** Everything that the app needs from the device. The entry point passes it in. */
+export interface PlatformServices {
+  os: 'ios' | 'android';
+  apiUrl: string;
+  appLifecycle: AppLifecycle;
+  clipboard: Clipboard;
+  clock: DeviceClock;
+  connectivity: Connectivity;
+  crashReporter: CrashReporter;
+  keychain: Keychain;
+  shareSheet: ShareSheet;
+  signIn: PlatformSignIn;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,36 @@
+import type { PlatformServices } from '../platform/platformServices';
+import { createAppStore } from '../redux/store';
+import { createMutex } from './concurrency';
+import { createRealtimeClient, type RealtimeClient } from './realtime/realtimeClient';
+import type { ServiceContext } from './serviceContext';
+import { createSessionManager, type SessionManager } from './session/sessionManager';
+import { createSettingsEditor, type SettingsEditor } from './settings/settingsEditor';
+import { createSynchronizer, type Synchronizer } from './sync/synchronizer';
+import { createTaskEditor, type TaskEditor } from './tasks/taskEditor';
+
+/** Everything that runs without React. One instance serves the screens and the headless tasks. */
+export interface AppServices extends ServiceContext {
+  session: SessionManager;
+  taskEditor: TaskEditor;
+  settingsEditor: SettingsEditor;
+  synchronizer: Synchronizer;
+  realtime: RealtimeClient;
+}
+
+export function createAppServices(platform: PlatformServices): AppServices {
+  const context: ServiceContext = {
+    platform,
+    store: createAppStore(),
+    withStorageLock: createMutex(),
+    reportError: error => platform.crashReporter.captureException(error),
+  };
+  const session = createSessionManager(context);
+  return {
+    ...context,
+    session,
+    taskEditor: createTaskEditor(context),
+    settingsEditor: createSettingsEditor(context),
+    synchronizer: createSynchronizer(context, session.http),
+    realtime: createRealtimeClient(context, session.getSessionToken),
+  };
+}

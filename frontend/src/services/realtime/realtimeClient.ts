@@ -1,0 +1,58 @@
+import { SECOND_MS, type RealtimeEventName, type RealtimePayloads } from '@duebell/core';
+import { io } from 'socket.io-client';
+
+import type { ServiceContext } from '../serviceContext';
+
+const MAX_RECONNECTION_DELAY_MS = 30 * SECOND_MS;
+
+export interface RealtimeClient {
+  setEnabled(isEnabled: boolean): void;
+  addEventListener<Name extends RealtimeEventName>(
+    eventName: Name,
+    listener: (payload: RealtimePayloads[Name]) => void,
+  ): void;
+  /** Events sent while disconnected are lost, so `listener` should refetch. */
+  addConnectListener(listener: () => void): void;
+}
+
+export function createRealtimeClient(
+  { platform }: ServiceContext,
+  getSessionToken: () => Promise<string>,
+): RealtimeClient {
+  let cancelReconnection: (() => void) | undefined;
+  const socket = io(platform.apiUrl, {
+    transports: ['websocket'],
+    autoConnect: false,
+    forceNew: true,
+    reconnectionDelayMax: MAX_RECONNECTION_DELAY_MS,
+    auth: sendAuth => {
+      getSessionToken().then(
+        token => sendAuth({ token }),
+        () => sendAuth({}),
+      );
+    },
+  });
+
+  // Socket.IO reconnects after a transport failure, but not after the server refuses a handshake.
+  socket.on('connect_error', () => {
+    if (!socket.active) {
+      cancelReconnection = platform.clock.setTimer(
+        () => socket.connect(),
+        MAX_RECONNECTION_DELAY_MS,
+      );
+    }
+  });
+
+  return {
+    setEnabled: isEnabled => {
+      cancelReconnection?.();
+      if (!isEnabled) {
+        socket.disconnect();
+      } else if (!socket.active) {
+        socket.connect();
+      }
+    },
+    addEventListener: (eventName, listener) => socket.on<string>(eventName, listener),
+    addConnectListener: listener => socket.on('connect', listener),
+  };
+}

@@ -1,0 +1,14 @@
+import type { AppServices } from './appServices';
+import { refreshClock, startClockTicker } from './clock/clockTicker';
+import { startSync } from './sync/startSync';
+
+/** Connects the services to the device and loads the local data. Returns the function that stops them. */
+export function startAppServices(services: AppServices): () => void {
+  const stopFunctions = [
+    startClockTicker(services),
+    services.platform.appLifecycle.addListener(() => refreshClock(services)),
+    ...startSync(services),
+  ];
+  services.session.loadLocalData();
+  return () => stopFunctions.forEach(stopFunction => stopFunction());
+}

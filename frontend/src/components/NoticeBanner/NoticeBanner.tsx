@@ -1,0 +1,43 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Tone } from '../../constants/palette';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { AppText } from '../AppText/AppText';
+import { TouchTarget } from '../TouchTarget/TouchTarget';
+import { buildStyles } from './NoticeBanner.styles';
+
+interface NoticeBannerProps {
+  icon: LucideIcon;
+  tone: Tone;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A tinted message that stays in the content until its cause is resolved. */
+export function NoticeBanner({
+  icon: Icon,
+  tone,
+  message,
+  action,
+}: NoticeBannerProps): ReactElement {
+  const colors = usePalette().tones[tone];
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <View style={[styles.banner, { backgroundColor: colors.background }]}>
+      <Icon size={20} color={colors.text} />
+      <AppText aria-live="polite" variant="detail" color={colors.text} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <TouchTarget onPress={() => action.onPress()} style={styles.action}>
+          <AppText variant="detailStrong" color={colors.text} style={styles.actionLabel}>
+            {action.label}
+          </AppText>
+        </TouchTarget>
+      )}
+    </View>
+  );
+}

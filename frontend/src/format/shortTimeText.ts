@@ -1,0 +1,29 @@
+import { getLocalDate } from '@duebell/core';
+
+import type { ClockReading } from '../redux/slices/clockSlice';
+import {
+  formatDay,
+  formatDayAndTime,
+  formatLocalDate,
+  formatTime,
+  getDayOffset,
+} from './dateTimeText';
+
+/** Beyond this offset a weekday name alone is ambiguous. */
+const MAX_WEEKDAY_OFFSET = 6;
+
+/** "18:00", "tomorrow 09:00", "Tue 09:00" or "Tue 19 Jan, 09:00", for use inside a sentence. */
+export function formatShortTime(timestamp: string, clock: ClockReading): string {
+  const dayOffset = getDayOffset(timestamp, clock);
+  const time = formatTime(timestamp, clock);
+  if (dayOffset === 0) {
+    return time;
+  }
+  if (Math.abs(dayOffset) === 1) {
+    return `${formatDay(timestamp, clock).toLowerCase()} ${time}`;
+  }
+  if (dayOffset > 0 && dayOffset <= MAX_WEEKDAY_OFFSET) {
+    return `${formatLocalDate(getLocalDate(Date.parse(timestamp), clock.timezone), 'ddd')} ${time}`;
+  }
+  return formatDayAndTime(timestamp, clock);
+}

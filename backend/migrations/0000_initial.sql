@@ -2,6 +2,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"provider" text NOT NULL,
 	"subject" text NOT NULL,
+	"encrypted_refresh_token" text,
 	"email" text,
 	"display_name" text,
 	"timezone" text NOT NULL,
@@ -18,6 +19,15 @@ CREATE TABLE "users" (
 	"last_synced_at" timestamp with time zone,
 	"created_at" timestamp with time zone NOT NULL,
 	CONSTRAINT "users_provider_subject_unique" UNIQUE("provider","subject")
+);
+--> statement-breakpoint
+CREATE TABLE "pending_revocations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"provider" text NOT NULL,
+	"subject_hash" text NOT NULL,
+	"encrypted_refresh_token" text NOT NULL,
+	"next_attempt_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "pending_revocations_subject_hash_unique" UNIQUE("subject_hash")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (

@@ -5,7 +5,10 @@ export interface RealtimePayloads {
   'assignment:new': { assignmentId: string };
   'assignment:update': { assignmentId: string };
   'event:new': { eventId: string };
+  /** A space's members, owner or invite code changed, or one of its events was retracted. */
   'space:update': { spaceId: string };
+  /** The outbox holds a push, which a sync to `cursor` receives. */
+  'push:new': { cursor: number };
 }
 
 export type RealtimeEventName = keyof RealtimePayloads;

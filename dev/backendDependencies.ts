@@ -9,6 +9,7 @@ export function createDevDependencies(databaseUrl: string): AppDependencies {
     databaseUrl,
     clock: systemClock,
     identityProviders: { apple: identityProvider, google: identityProvider },
+    refreshTokenKey: new Uint8Array(32),
     logLevel: 'warn',
   };
 }

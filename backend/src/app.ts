@@ -5,14 +5,13 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { registerAccountRoutes } from './accounts/routes';
 import { addAuthenticationHook } from './auth/guard';
-import type { IdentityProviders } from './auth/identityProvider';
 import { registerAuthRoutes } from './auth/routes';
-import type { Clock } from './clock';
 import type { RoutePlugin, ServiceContext } from './context';
 import { createPool, getDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { handleError } from './errorHandler';
 import { NotFoundError } from './errors';
+import { registerHealthRoutes } from './health/routes';
 import { buildLoggerOptions } from './logging';
 import { createRealtimeEmitter } from './realtime/emitter';
 import { authenticateSockets, createSocketServer } from './realtime/socketServer';
@@ -24,12 +23,14 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
+  registerHealthRoutes,
 ];
 
-export interface AppDependencies {
+export interface AppDependencies extends Pick<
+  ServiceContext,
+  'clock' | 'identityProviders' | 'refreshTokenKey'
+> {
   databaseUrl: string;
-  clock: Clock;
-  identityProviders: IdentityProviders;
   logLevel: LogLevel;
   trustProxy?: FastifyServerOptions['trustProxy'];
 }

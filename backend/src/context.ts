@@ -15,6 +15,8 @@ export interface ServiceContext {
   log: FastifyBaseLogger;
   realtime: RealtimeEmitter;
   identityProviders: IdentityProviders;
+  /** The 32-byte key that encrypts the providers' refresh tokens. */
+  refreshTokenKey: Uint8Array;
 }
 
 export type RoutePlugin = FastifyPluginAsyncZod<{ context: ServiceContext }>;

@@ -1,5 +1,6 @@
 import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 
+import { retryRevocations } from './auth/revocations';
 import type { ServiceContext } from './context';
 import { deleteExpiredRateLimits } from './rateLimits/service';
 import { deleteOldMutationResults } from './sync/jobs';
@@ -21,6 +22,7 @@ interface Job {
  */
 const JOBS: Job[] = [
   { name: 'mark_missed_tasks', cronPattern: EVERY_MINUTE, runJob: markMissedTasks },
+  { name: 'retry_revocations', cronPattern: EVERY_MINUTE, runJob: retryRevocations },
   { name: 'purge_deleted_tasks', cronPattern: EVERY_HOUR, runJob: purgeDeletedTasks },
   {
     name: 'delete_old_mutation_results',

@@ -6,6 +6,7 @@ import type { DeviceClock } from '../../frontend/src/platform/clock';
 import type { Connectivity } from '../../frontend/src/platform/connectivity';
 import type { Keychain } from '../../frontend/src/platform/keychain';
 import type { PlatformServices } from '../../frontend/src/platform/platformServices';
+import type { ShareSheet } from '../../frontend/src/platform/shareSheet';
 import { storageAdapter } from '../../frontend/src/platform/storage';
 import { testLogin } from '../testLogin';
 
@@ -35,6 +36,16 @@ const keychain: Keychain = {
   deleteSessionToken: async () => localStorage.removeItem('sessionToken'),
 };
 
+const shareSheet: ShareSheet = {
+  shareText: async text => window.alert(text),
+  shareJsonFile: async (baseName, json) => {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([json]));
+    link.download = `${baseName}.json`;
+    link.click();
+  },
+};
+
 export const browserPlatform = {
   os: 'android',
   apiUrl: import.meta.env.API_URL,
@@ -42,9 +53,9 @@ export const browserPlatform = {
   clipboard: clipboardAdapter,
   clock,
   connectivity,
-  crashReporter: { captureException: console.error },
+  crashReporter: { captureException: console.error, setUser: () => undefined },
   keychain,
-  shareSheet: { shareText: async text => window.alert(text) },
+  shareSheet,
   signIn: testLogin,
   storage: storageAdapter,
 } satisfies PlatformServices;

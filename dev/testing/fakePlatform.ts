@@ -16,6 +16,8 @@ export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOp
   const copiedTexts: string[] = [];
   const sharedTexts: string[] = [];
   const reportedErrors: unknown[] = [];
+  const reportedUsers: unknown[] = [];
+  const sharedFiles: { baseName: string; json: string }[] = [];
   return {
     os,
     apiUrl,
@@ -25,10 +27,17 @@ export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOp
     connectivity: new FakeConnectivity(),
     crashReporter: {
       reportedErrors,
+      reportedUsers,
+      setUser: (user: unknown) => reportedUsers.push(user),
       captureException: (error: unknown) => reportedErrors.push(error),
     },
     keychain: new FakeKeychain(),
-    shareSheet: { sharedTexts, shareText: async (text: string) => sharedTexts.push(text) },
+    shareSheet: {
+      sharedTexts,
+      sharedFiles,
+      shareJsonFile: async (baseName: string, json: string) => sharedFiles.push({ baseName, json }),
+      shareText: async (text: string) => sharedTexts.push(text),
+    },
     storage: new FakeStorage(),
   };
 }

@@ -1,7 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import { getLocalDue, getNextSchedule, moveToTimezone, type DueSchedule } from '../recurrence';
-import type { Task } from '../schemas';
+import type { Schedule, Task } from '../schemas';
 import { DAY_MS, toTimestamp } from '../time';
 
 /** Part of the stored format: every client and server must derive the same successor ids. */
@@ -40,7 +40,7 @@ export function createSuccessor(task: Task): Task | null {
 }
 
 /** Returns the instant at which `task` becomes missed if it stays open: Infinity without a due time. */
-export function getMissedDeadlineMs(task: Task): number {
+export function getMissedDeadlineMs(task: Schedule & Partial<Pick<Task, 'snoozeUntil'>>): number {
   if (!task.dueAt) {
     return Infinity;
   }

@@ -1,11 +1,20 @@
 import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/toolkit';
 
+import { accountDeletionSlice } from './slices/accountDeletionSlice';
 import { accountSlice } from './slices/accountSlice';
 import { clockSlice } from './slices/clockSlice';
 import { connectionSlice } from './slices/connectionSlice';
+import { sharedSlice } from './slices/sharedSlice';
 import { taskQueueSlice } from './slices/taskQueueSlice';
 
-const rootReducer = combineSlices(accountSlice, clockSlice, connectionSlice, taskQueueSlice);
+const rootReducer = combineSlices(
+  accountSlice,
+  clockSlice,
+  connectionSlice,
+  accountDeletionSlice,
+  sharedSlice,
+  taskQueueSlice,
+);
 
 export type StoreState = ReturnType<typeof rootReducer>;
 export type AppStore = EnhancedStore<StoreState>;

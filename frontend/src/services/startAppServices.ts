@@ -1,5 +1,6 @@
 import type { AppServices } from './appServices';
 import { refreshClock, startClockTicker } from './clock/clockTicker';
+import { watchCrashReportUser } from './session/watchCrashReportUser';
 import { startSync } from './sync/startSync';
 
 /** Connects the services to the device and loads the local data. Returns the function that stops them. */
@@ -7,6 +8,7 @@ export function startAppServices(services: AppServices): () => void {
   const stopFunctions = [
     startClockTicker(services),
     services.platform.appLifecycle.addListener(() => refreshClock(services)),
+    watchCrashReportUser(services),
     ...startSync(services),
   ];
   services.session.loadLocalData();

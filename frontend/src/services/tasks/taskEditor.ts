@@ -36,7 +36,7 @@ export interface TaskEditor {
   createTask(draft: TaskDraft): Promise<TaskReference>;
   updateTask(task: TaskReference, changes: TaskChanges): Promise<void>;
   /** A null `snoozeUntil` cancels the snooze. */
-  snoozeTask(task: TaskReference, snoozeUntil: string | null): Promise<void>;
+  snoozeTask(task: TaskReference, snoozeUntil: string | null, actedAt?: Date): Promise<void>;
   /** `actedAt` is the time of a button press that was recorded while the app was not running. */
   completeTask(task: TaskReference, actedAt?: Date): Promise<void>;
   /** Skips an open occurrence or dismisses a missed one. */
@@ -115,7 +115,8 @@ export function createTaskEditor(context: ServiceContext): TaskEditor {
       return task;
     },
     updateTask: (task, changes) => queueMutation(task, { type: 'update', changes }),
-    snoozeTask: (task, snoozeUntil) => queueMutation(task, { type: 'snooze', snoozeUntil }),
+    snoozeTask: (task, snoozeUntil, actedAt) =>
+      queueMutation(task, { type: 'snooze', snoozeUntil }, actedAt),
     completeTask: (task, actedAt) => queueMutation(task, { type: 'complete' }, actedAt),
     skipTask: task => queueMutation(task, { type: 'skip' }),
     reopenTask: task => queueMutation(task, { type: 'reopen' }),

@@ -9,6 +9,8 @@ export const users = pgTable(
     id: uuid('id').primaryKey().defaultRandom(),
     provider: text('provider').$type<IdentityProviderName>().notNull(),
     subject: text('subject').notNull(),
+    /** Used only to revoke the sign-in link when the account is deleted. */
+    encryptedRefreshToken: text('encrypted_refresh_token'),
     email: text('email'),
     displayName: text('display_name'),
     timezone: text('timezone').notNull(),

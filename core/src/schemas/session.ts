@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+import { MAX_DISPLAY_NAME_LENGTH } from './limits';
 import { createTextSchema, timezoneSchema } from './primitives';
 import { displayNameSchema, userSchema } from './user';
+
+const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 const identityProviderNameSchema = z.enum(['apple', 'google']);
 export type IdentityProviderName = z.infer<typeof identityProviderNameSchema>;
@@ -12,9 +15,19 @@ export const credentialSchema = z.object({
   identityToken: createTextSchema(1, 8_192),
   authorizationCode: createTextSchema(1, 2_048).optional(),
   nonce: createTextSchema(1, 256).optional(),
-  displayName: displayNameSchema.optional(),
+  /** Any text is accepted, because the user cannot correct the provider's name for them. */
+  displayName: z.string().optional(),
 });
 export type Credential = z.infer<typeof credentialSchema>;
+
+/** Returns the credential's name, truncated to the limit, or null if that is not a valid name. */
+export function getInitialDisplayName({ displayName = '' }: Credential): string | null {
+  const truncatedName = displayName
+    .trim()
+    .slice(0, MAX_DISPLAY_NAME_LENGTH)
+    .replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
+  return displayNameSchema.safeParse(truncatedName).data ?? null;
+}
 
 export const sessionRequestSchema = credentialSchema.extend({ timezone: timezoneSchema });
 export type SessionRequest = z.infer<typeof sessionRequestSchema>;

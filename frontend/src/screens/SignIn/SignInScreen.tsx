@@ -38,7 +38,7 @@ export function SignInScreen(): ReactElement {
   const footer = (
     <>
       <ErrorText text={errorText} />
-      <SignInButton onPress={() => runAction(signIn)} />
+      <SignInButton isDarkTheme={palette.isDark} onPress={() => runAction(signIn)} />
       <AppText variant="detail" isMuted style={styles.disclaimer}>
         Duebell is not for emergencies. Alerts depend on your phone's settings.
       </AppText>

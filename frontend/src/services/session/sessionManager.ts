@@ -2,7 +2,11 @@ import { sessionResponseSchema, type Credential } from '@duebell/core';
 import type { AxiosInstance } from 'axios';
 
 import { localDataCleared, localDataLoaded } from '../../redux/actions';
-import { selectIsSignedIn, selectUserId } from '../../redux/selectors/accountSelectors';
+import {
+  selectIsSignedIn,
+  selectUnsyncedEditCount,
+  selectUserId,
+} from '../../redux/selectors/accountSelectors';
 import {
   localDataLoadFailed,
   sessionExpired,
@@ -23,7 +27,12 @@ export interface SessionManager {
   getSessionToken(): Promise<string>;
   /** Fills the store from storage, once. Resolves to false if the read failed; it can be retried. */
   loadLocalData(): Promise<boolean>;
-  signIn(credential: Credential): Promise<void>;
+  /**
+   * Signing in as another user than that of an expired session erases the local data. If that
+   * includes unsynced edits, the sign-in stops unless `confirmDiscard` resolves to true.
+   */
+  signIn(credential: Credential, confirmDiscard?: () => Promise<boolean>): Promise<void>;
+  /** Erases the local data without waiting for the server. */
   signOut(): Promise<void>;
   /** Erases the storage, the store's user data and the session token. */
   clearLocalData(): Promise<void>;
@@ -80,11 +89,22 @@ export function createSessionManager(context: ServiceContext): SessionManager {
     });
   }
 
-  async function signIn(credential: Credential): Promise<void> {
+  /** If the request fails, the server keeps a session whose token no longer exists anywhere. */
+  function deleteServerSession(sessionToken: string): void {
+    anonymousHttp
+      .delete('/auth/session', { headers: { Authorization: `Bearer ${sessionToken}` } })
+      .catch(() => undefined);
+  }
+
+  async function signIn(credential: Credential, confirmDiscard = async () => true): Promise<void> {
     const request = { ...credential, timezone: clock.getTimezone() };
     const response = await anonymousHttp.post('/auth/session', request);
     const { sessionToken, user } = sessionResponseSchema.parse(response.data);
     if (user.id !== selectUserId(store.getState())) {
+      if (selectUnsyncedEditCount(store.getState()) > 0 && !(await confirmDiscard())) {
+        deleteServerSession(sessionToken);
+        return;
+      }
       await clearLocalData();
     }
     await withStorageLock(async () => {
@@ -96,12 +116,11 @@ export function createSessionManager(context: ServiceContext): SessionManager {
   }
 
   async function signOut(): Promise<void> {
-    const sessionToken = cachedToken ?? (await keychain.getSessionToken());
+    const sessionToken = cachedToken ?? (await keychain.getSessionToken().catch(() => null));
     await clearLocalData();
-    // If this request fails, the server keeps a session whose token no longer exists anywhere.
-    await anonymousHttp
-      .delete('/auth/session', { headers: { Authorization: `Bearer ${sessionToken}` } })
-      .catch(() => undefined);
+    if (sessionToken !== null) {
+      deleteServerSession(sessionToken);
+    }
   }
 
   async function handleRefusedToken(sessionToken: string, code: string): Promise<void> {

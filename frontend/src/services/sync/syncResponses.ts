@@ -1,4 +1,9 @@
-import type { MutationResult, SyncRequest, SyncResponse } from '@duebell/core';
+import {
+  isRetainedOnDevice,
+  type MutationResult,
+  type SyncRequest,
+  type SyncResponse,
+} from '@duebell/core';
 import uuid from 'react-native-uuid';
 
 import { syncCompleted, type RejectedEdit } from '../../redux/actions';
@@ -68,9 +73,11 @@ export async function applySyncResponse(
   { user, cursor, tasks, removedTaskIds, results }: SyncResponse,
 ): Promise<void> {
   const state = context.store.getState();
+  const now = context.platform.clock.getNow();
   // The reply to cursor 0 is the complete list, so it replaces every confirmed task.
-  const staleTaskIds =
-    request.cursor === 0 ? state.taskQueue.confirmedTasks.map(({ id }) => id) : [];
+  const staleTaskIds = state.taskQueue.confirmedTasks
+    .filter(task => request.cursor === 0 || !isRetainedOnDevice(task, now))
+    .map(({ id }) => id);
   const receivedIds = new Set(tasks.map(({ id }) => id));
   const outcome = {
     user,

@@ -4,6 +4,7 @@ import Fastify, { type FastifyInstance, type FastifyServerOptions, type LogLevel
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
 
 import { registerAccountRoutes } from './accounts/routes';
+import { registerAgentTokenRoutes } from './agentTokens/routes';
 import { addAuthenticationHook } from './auth/guard';
 import { registerAuthRoutes } from './auth/routes';
 import type { RoutePlugin, ServiceContext } from './context';
@@ -12,6 +13,7 @@ import { migrateDatabase } from './database/migrate';
 import { handleError } from './errorHandler';
 import { NotFoundError } from './errors';
 import { registerHealthRoutes } from './health/routes';
+import { addJsonBodyParser } from './jsonBody';
 import { buildLoggerOptions } from './logging';
 import { createRealtimeEmitter } from './realtime/emitter';
 import { authenticateSockets, createSocketServer } from './realtime/socketServer';
@@ -23,6 +25,7 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
+  registerAgentTokenRoutes,
   registerHealthRoutes,
 ];
 
@@ -60,6 +63,7 @@ export async function buildApp(
   };
   authenticateSockets(io, context);
 
+  addJsonBodyParser(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

@@ -8,7 +8,9 @@ import type { Keychain } from '../../frontend/src/platform/keychain';
 import type { PlatformServices } from '../../frontend/src/platform/platformServices';
 import type { ShareSheet } from '../../frontend/src/platform/shareSheet';
 import { storageAdapter } from '../../frontend/src/platform/storage';
+import { FakeBiometrics } from '../FakeBiometrics';
 import { testLogin } from '../testLogin';
+import { browserDateTimePicker } from './browserDateTimePicker';
 
 const clock: DeviceClock = {
   getNow: () => new Date(),
@@ -50,10 +52,18 @@ export const browserPlatform = {
   os: 'android',
   apiUrl: import.meta.env.API_URL,
   appLifecycle: appLifecycleAdapter,
+  appearance: {
+    setColorScheme: colorScheme => {
+      document.documentElement.style.colorScheme =
+        colorScheme === 'unspecified' ? 'light dark' : colorScheme;
+    },
+  },
+  biometrics: new FakeBiometrics(),
   clipboard: clipboardAdapter,
   clock,
   connectivity,
   crashReporter: { captureException: console.error, setUser: () => undefined },
+  dateTimePicker: browserDateTimePicker,
   keychain,
   shareSheet,
   signIn: testLogin,

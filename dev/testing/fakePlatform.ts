@@ -1,6 +1,8 @@
 import { FakeAppLifecycle } from '../FakeAppLifecycle';
+import { FakeBiometrics } from '../FakeBiometrics';
 import { FakeClock } from '../FakeClock';
 import { FakeConnectivity } from '../FakeConnectivity';
+import { FakeDateTimePicker } from '../FakeDateTimePicker';
 import { FakeKeychain } from '../FakeKeychain';
 import { FakeStorage } from '../FakeStorage';
 
@@ -22,6 +24,8 @@ export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOp
     os,
     apiUrl,
     appLifecycle: new FakeAppLifecycle(),
+    appearance: { setColorScheme: () => undefined },
+    biometrics: new FakeBiometrics(),
     clipboard: { copiedTexts, setString: (text: string) => copiedTexts.push(text) },
     clock: new FakeClock(now, timezone),
     connectivity: new FakeConnectivity(),
@@ -31,6 +35,7 @@ export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOp
       setUser: (user: unknown) => reportedUsers.push(user),
       captureException: (error: unknown) => reportedErrors.push(error),
     },
+    dateTimePicker: new FakeDateTimePicker(),
     keychain: new FakeKeychain(),
     shareSheet: {
       sharedTexts,

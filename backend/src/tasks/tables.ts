@@ -19,6 +19,9 @@ import { isoTimestamp } from '../database/columns';
 /** The SQL form of `isActiveTask`. */
 export const IS_ACTIVE_TASK = sql`status IN ('open', 'snoozed') AND deleted_at IS NULL`;
 
+/** Orders tasks by due time, with those that have none last. */
+export const DUE_SORT_KEY = sql`COALESCE(due_at, 'infinity')`;
+
 export const tasks = pgTable(
   'tasks',
   {
@@ -63,6 +66,10 @@ export const tasks = pgTable(
       .where(IS_ACTIVE_TASK),
     index().on(table.ownerId, table.seriesId, table.occurrenceIndex),
     index().on(table.ownerId, table.syncVersion),
+    index('tasks_by_due_time').on(table.ownerId, DUE_SORT_KEY, table.id),
+    index('tasks_active_by_due_time')
+      .on(table.ownerId, DUE_SORT_KEY, table.id)
+      .where(IS_ACTIVE_TASK),
     index()
       .on(table.missedDeadlineAt)
       .where(sql`missed_deadline_at IS NOT NULL`),

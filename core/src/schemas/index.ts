@@ -7,4 +7,5 @@ export * from './spaces';
 export * from './sync';
 export * from './task';
 export * from './taskMutation';
+export * from './taskResponse';
 export * from './user';

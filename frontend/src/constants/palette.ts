@@ -69,3 +69,12 @@ export const DARK_PALETTE: Palette = {
     neutral: { background: '#273F32', text: '#D1D5DB' },
   },
 };
+
+/** The bars of the escalation timeline, the same in both palettes. */
+export const ESCALATION_COLORS = {
+  headsUp: '#A7F3D0',
+  due: '#10B981',
+  nudge: '#FBBF24',
+  lateNudge: '#F97316',
+  alarm: '#EF4444',
+};

@@ -1,10 +1,13 @@
 import { Platform } from 'react-native';
 
+import { appearanceAdapter } from './appearance';
 import { appLifecycleAdapter } from './appLifecycle';
+import { biometricsAdapter } from './biometrics';
 import { clipboardAdapter } from './clipboard';
 import { clockAdapter } from './clock';
 import { createConnectivityAdapter } from './connectivity';
 import { crashReporterAdapter } from './crashReporter';
+import { dateTimePickerAdapter } from './dateTimePicker';
 import { keychainAdapter } from './keychain';
 import type { PlatformServices } from './platformServices';
 import { shareSheetAdapter } from './shareSheet';
@@ -17,10 +20,13 @@ export function createDevicePlatform(apiUrl: string, signIn: PlatformSignIn): Pl
     os: Platform.OS === 'ios' ? 'ios' : 'android',
     apiUrl,
     appLifecycle: appLifecycleAdapter,
+    appearance: appearanceAdapter,
+    biometrics: biometricsAdapter,
     clipboard: clipboardAdapter,
     clock: clockAdapter,
     connectivity: createConnectivityAdapter(apiUrl),
     crashReporter: crashReporterAdapter,
+    dateTimePicker: dateTimePickerAdapter,
     keychain: keychainAdapter,
     shareSheet: shareSheetAdapter,
     signIn,

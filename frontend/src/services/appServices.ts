@@ -1,5 +1,6 @@
 import type { PlatformServices } from '../platform/platformServices';
 import { createAppStore } from '../redux/store';
+import { createAgentTokenClient, type AgentTokenClient } from './agentTokens/agentTokenClient';
 import { createMutex } from './concurrency';
 import { createRealtimeClient, type RealtimeClient } from './realtime/realtimeClient';
 import type { ServiceContext } from './serviceContext';
@@ -15,6 +16,7 @@ export interface AppServices extends ServiceContext {
   settingsEditor: SettingsEditor;
   synchronizer: Synchronizer;
   realtime: RealtimeClient;
+  agentTokens: AgentTokenClient;
 }
 
 export function createAppServices(platform: PlatformServices): AppServices {
@@ -32,5 +34,6 @@ export function createAppServices(platform: PlatformServices): AppServices {
     settingsEditor: createSettingsEditor(context),
     synchronizer: createSynchronizer(context, session.http),
     realtime: createRealtimeClient(context, session.getSessionToken),
+    agentTokens: createAgentTokenClient(context, session.http),
   };
 }

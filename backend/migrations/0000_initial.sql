@@ -216,6 +216,8 @@ CREATE INDEX "mutation_results_created_at_index" ON "mutation_results" USING btr
 CREATE UNIQUE INDEX "tasks_one_active_per_series" ON "tasks" USING btree ("owner_id","series_id") WHERE status IN ('open', 'snoozed') AND deleted_at IS NULL;--> statement-breakpoint
 CREATE INDEX "tasks_owner_id_series_id_occurrence_index_index" ON "tasks" USING btree ("owner_id","series_id","occurrence_index");--> statement-breakpoint
 CREATE INDEX "tasks_owner_id_sync_version_index" ON "tasks" USING btree ("owner_id","sync_version");--> statement-breakpoint
+CREATE INDEX "tasks_by_due_time" ON "tasks" USING btree ("owner_id",COALESCE(due_at, 'infinity'),"id");--> statement-breakpoint
+CREATE INDEX "tasks_active_by_due_time" ON "tasks" USING btree ("owner_id",COALESCE(due_at, 'infinity'),"id") WHERE status IN ('open', 'snoozed') AND deleted_at IS NULL;--> statement-breakpoint
 CREATE INDEX "tasks_missed_deadline_at_index" ON "tasks" USING btree ("missed_deadline_at") WHERE missed_deadline_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "tasks_deleted_at_index" ON "tasks" USING btree ("deleted_at") WHERE deleted_at IS NOT NULL;--> statement-breakpoint
 CREATE INDEX "tasks_creator_id_index" ON "tasks" USING btree ("creator_id") WHERE creator_id <> owner_id;

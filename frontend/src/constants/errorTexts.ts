@@ -15,8 +15,11 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
   occurrence_superseded: 'A later repeat of this reminder was already changed.',
 };
 
-/** Returns what to tell the user about `error`. `featureTexts` adds the codes of one feature. */
-export function getErrorText(error: unknown, featureTexts: ErrorTexts = {}): string {
-  const code = getErrorCode(error) ?? '';
+/** Returns what to tell the user about `code`. `featureTexts` adds the codes of one feature. */
+export function getErrorCodeText(code: string, featureTexts: ErrorTexts = {}): string {
   return featureTexts[code] ?? COMMON_ERROR_TEXTS[code] ?? "That didn't work. Please try again.";
+}
+
+export function getErrorText(error: unknown, featureTexts?: ErrorTexts): string {
+  return getErrorCodeText(getErrorCode(error) ?? '', featureTexts);
 }

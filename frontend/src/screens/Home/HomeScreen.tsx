@@ -1,17 +1,34 @@
 import type { ReactElement } from 'react';
-import { Keyboard, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { TintedHeader } from '../../components/TintedHeader/TintedHeader';
+import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectRequestCount } from '../../redux/selectors/sharedSelectors';
 import { GreetingRow } from './components/GreetingRow/GreetingRow';
 import { buildStyles } from './HomeScreen.styles';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
+
+/** In a shorter window, the greeting gives its space to quick add while the keyboard is visible. */
+const MIN_TALL_WINDOW_HEIGHT = 800;
 
 export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const selectedTab = route.params?.tab ?? 'tasks';
   const isTasksTab = selectedTab === 'tasks';
+  const requestCount = useStoreSelector(selectRequestCount);
+  const isTyping = useIsKeyboardVisible() && isTasksTab;
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
 
   function selectTab(tab: typeof selectedTab): void {
     Keyboard.dismiss();
@@ -21,12 +38,12 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <TintedHeader style={[styles.header, isTasksTab && styles.headerBehindQuickAdd]}>
-        <GreetingRow />
+        {(isTallWindow || !isTyping) && <GreetingRow />}
         <SegmentedControl
           segmentRole="tab"
           segments={[
             { value: 'tasks', label: 'My Tasks' },
-            { value: 'shared', label: 'Shared' },
+            { value: 'shared', label: requestCount > 0 ? `Shared · ${requestCount}` : 'Shared' },
           ]}
           selectedValue={selectedTab}
           onSelect={selectTab}
@@ -40,6 +57,11 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
         alwaysBounceVertical={false}
       ></ScrollView>
       <View style={styles.tabContent}></View>
+      {!isTyping && (
+        <SafeAreaView edges={['bottom']}>
+          <OfflineBanner />
+        </SafeAreaView>
+      )}
     </KeyboardAvoidingView>
   );
 }

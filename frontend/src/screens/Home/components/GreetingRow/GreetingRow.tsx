@@ -11,6 +11,7 @@ import { useStackNavigation } from '../../../../hooks/useStackNavigation';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../../../hooks/useThemedStyles';
 import { selectSettings } from '../../../../redux/selectors/accountSelectors';
+import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { buildStyles } from './GreetingRow.styles';
 
 function formatGreeting(displayName: string | null): string {
@@ -40,6 +41,7 @@ export function GreetingRow(): ReactElement {
           {formatGreeting(displayName)}
         </AppText>
       </View>
+      <ProgressRing />
       <RoundButton
         icon={Search}
         accessibilityLabel="Search"

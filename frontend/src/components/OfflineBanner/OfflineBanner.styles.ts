@@ -1,0 +1,18 @@
+import { CARD_RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import { defineStyles } from '../../hooks/useThemedStyles';
+
+export const buildStyles = defineStyles(palette => ({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginHorizontal: SCREEN_PADDING,
+    marginVertical: 8,
+    paddingHorizontal: 16,
+    paddingVertical: 10,
+    borderRadius: CARD_RADIUS,
+    backgroundColor: palette.tones.neutral.background,
+  },
+  editCount: { marginLeft: 'auto' },
+}));

@@ -1,0 +1,111 @@
+import type { Task } from '@duebell/core';
+import type { LucideIcon } from 'lucide-react-native';
+import Bot from 'lucide-react-native/icons/bot';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { LEVEL_BADGES } from '../../constants/levels';
+import type { TaskRowText } from '../../format/taskRowText';
+import { usePalette } from '../../hooks/usePalette';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { AppText } from '../AppText/AppText';
+import { StatusPill, type StatusPillProps } from '../StatusPill/StatusPill';
+import { buildStyles } from './TaskRow.styles';
+
+const AGENT_TEXT = 'via assistant';
+
+// Beyond either limit the badge moves to the detail line, and the title gets the full width.
+const MIN_WIDTH_FOR_SIDE_BADGE = 375;
+const MAX_TITLE_LENGTH_FOR_SIDE_BADGE = 24;
+
+function findBadge({ status, level, missedAt, dismissedAt }: Task): StatusPillProps | null {
+  if (status === 'missed') {
+    return dismissedAt === missedAt
+      ? { label: 'Skipped', tone: 'neutral' }
+      : { label: 'Missed', tone: 'danger' };
+  }
+  return status === 'done' ? null : LEVEL_BADGES[level];
+}
+
+/** Returns everything that `TaskSummary` shows, for a screen reader. */
+export function formatSummaryLabel(task: Task, text: TaskRowText): string {
+  const parts = [
+    task.title,
+    text.timeText,
+    text.alertText,
+    text.assignerText,
+    text.recurrenceText,
+    task.createdVia === 'agent' && AGENT_TEXT,
+    findBadge(task)?.label,
+  ];
+  return parts.filter(Boolean).join(', ');
+}
+
+/** `icon`, or else a dot, separates `text` from the previous detail. */
+function Detail({ icon: Icon, text }: { icon?: LucideIcon; text: string }): ReactElement {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <View style={styles.detail}>
+      {Icon ? (
+        <Icon size={14} color={palette.mutedText} />
+      ) : (
+        <AppText variant="detail" isMuted>
+          ·
+        </AppText>
+      )}
+      <AppText variant="detail" isMuted numberOfLines={2} style={styles.detailText}>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
+interface TaskSummaryProps {
+  task: Task;
+  text: TaskRowText;
+  isChecked: boolean;
+}
+
+export function TaskSummary({ task, text, isChecked }: TaskSummaryProps): ReactElement {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  const { width, fontScale } = useWindowDimensions();
+  const badge = findBadge(task);
+  const hasSideBadge =
+    width / fontScale >= MIN_WIDTH_FOR_SIDE_BADGE &&
+    task.title.length <= MAX_TITLE_LENGTH_FOR_SIDE_BADGE;
+  return (
+    <View style={styles.summary}>
+      <View style={styles.texts}>
+        <AppText
+          variant="strong"
+          isMuted={isChecked}
+          numberOfLines={2}
+          style={isChecked && styles.doneTitle}
+        >
+          {task.title}
+        </AppText>
+        <View style={styles.details}>
+          <AppText
+            variant="detail"
+            color={text.isLate ? palette.tones.danger.text : palette.mutedText}
+          >
+            {text.timeText}
+          </AppText>
+          {text.alertText !== null && <Detail text={text.alertText} />}
+          {text.assignerText !== null && <Detail text={text.assignerText} />}
+          {text.recurrenceText !== null && <Detail icon={Repeat} text={text.recurrenceText} />}
+          {task.createdVia === 'agent' && <Detail icon={Bot} text={AGENT_TEXT} />}
+          {badge && !hasSideBadge && (
+            <View style={styles.inlineBadge}>
+              <StatusPill {...badge} />
+            </View>
+          )}
+        </View>
+      </View>
+      {badge && hasSideBadge && <StatusPill {...badge} />}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { RefreshControl, View } from 'react-native';
+
+import { TaskList } from '../../../../components/TaskList/TaskList';
+import { useAsyncAction } from '../../../../hooks/useAsyncAction';
+import { usePalette } from '../../../../hooks/usePalette';
+import { useServices } from '../../../../hooks/useServices';
+import { useStoreSelector } from '../../../../hooks/useStoreSelector';
+import { useThemedStyles } from '../../../../hooks/useThemedStyles';
+import { selectHomeSections } from '../../../../redux/selectors/homeSelectors';
+import { EmptyListState } from './EmptyListState';
+import { buildStyles } from './MyTasksTab.styles';
+import { RejectedEditsBanner } from './RejectedEditsBanner';
+
+function Banners(): ReactElement {
+  const styles = useThemedStyles(buildStyles);
+  return (
+    <View style={styles.banners}>
+      <RejectedEditsBanner />
+    </View>
+  );
+}
+
+export function MyTasksTab(): ReactElement {
+  const palette = usePalette();
+  const { synchronizer } = useServices();
+  const { isPending: isRefreshing, runAction } = useAsyncAction();
+  const sections = useStoreSelector(selectHomeSections);
+  return (
+    <TaskList
+      sections={sections}
+      ListHeaderComponent={Banners}
+      ListEmptyComponent={EmptyListState}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          onRefresh={() => runAction(synchronizer.requestSync)}
+          tintColor={palette.action}
+          colors={[palette.action]}
+          progressBackgroundColor={palette.surface}
+        />
+      }
+    />
+  );
+}

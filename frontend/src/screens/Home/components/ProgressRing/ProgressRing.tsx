@@ -1,0 +1,71 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '../../../../components/AppText/AppText';
+import { usePalette } from '../../../../hooks/usePalette';
+import { useStoreSelector } from '../../../../hooks/useStoreSelector';
+import { useThemedStyles } from '../../../../hooks/useThemedStyles';
+import {
+  selectDoneTodayCount,
+  selectRemainingTodayCount,
+} from '../../../../redux/selectors/homeSelectors';
+import { buildStyles, RING_SIZE } from './ProgressRing.styles';
+
+const STROKE_WIDTH = 4;
+const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const MAX_FRACTION_LENGTH = 4;
+
+/** "1/4", or a percentage if the fraction does not fit in the ring. */
+function formatProgress(doneCount: number, totalCount: number): string {
+  const fraction = `${doneCount}/${totalCount}`;
+  return fraction.length <= MAX_FRACTION_LENGTH
+    ? fraction
+    : `${Math.floor((100 * doneCount) / totalCount)}%`;
+}
+
+/** Shows how many of today's tasks, overdue ones included, are done. Hidden if there are none. */
+export function ProgressRing(): ReactElement | null {
+  const palette = usePalette();
+  const styles = useThemedStyles(buildStyles);
+  const doneCount = useStoreSelector(selectDoneTodayCount);
+  const remainingCount = useStoreSelector(selectRemainingTodayCount);
+  const totalCount = doneCount + remainingCount;
+  if (totalCount === 0) {
+    return null;
+  }
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${doneCount} of ${totalCount} done today`}
+      style={styles.ring}
+    >
+      {doneCount > 0 && (
+        <View style={styles.arc}>
+          <Svg width={RING_SIZE} height={RING_SIZE}>
+            <Circle
+              cx={RING_SIZE / 2}
+              cy={RING_SIZE / 2}
+              r={RADIUS}
+              fill="none"
+              stroke={palette.accent}
+              strokeWidth={STROKE_WIDTH}
+              strokeLinecap="round"
+              strokeDasharray={[(CIRCUMFERENCE * doneCount) / totalCount, CIRCUMFERENCE]}
+            />
+          </Svg>
+        </View>
+      )}
+      {remainingCount === 0 ? (
+        <Check size={20} strokeWidth={3} color={palette.onHeader} />
+      ) : (
+        <AppText variant="badge" color={palette.onHeader} allowFontScaling={false}>
+          {formatProgress(doneCount, totalCount)}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -9,7 +9,7 @@ export const registerAuthRoutes: RoutePlugin = async (app, { context }) => {
   app.post(
     '/auth/session',
     { config: { access: 'public' }, schema: { body: sessionRequestSchema } },
-    request => signIn(context, request.body),
+    request => signIn(context, request.body, request.ip),
   );
 
   app.delete('/auth/session', async (request, reply) => {

@@ -1,8 +1,10 @@
 import type { PropsWithChildren, ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
+import { CrashFallback } from '../components/CrashFallback/CrashFallback';
 import type { AppServices } from '../services/appServices';
 import { PaletteProvider } from './PaletteContext';
 import { ServicesContext } from './ServicesContext';
@@ -16,7 +18,11 @@ export function RootProviders({
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <ServicesContext value={services}>
           <StoreProvider store={services.store}>
-            <PaletteProvider>{children}</PaletteProvider>
+            <PaletteProvider>
+              <ErrorBoundary FallbackComponent={CrashFallback} onError={services.reportError}>
+                {children}
+              </ErrorBoundary>
+            </PaletteProvider>
           </StoreProvider>
         </ServicesContext>
       </SafeAreaProvider>

@@ -1,16 +1,11 @@
+import { DISABLED_OPACITY } from '../../constants/layout';
 import { defineStyles } from '../../hooks/useThemedStyles';
 
-export const buildStyles = defineStyles(palette => ({
-  logo: {
-    width: 76,
-    height: 76,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: 12,
-    borderRadius: 24,
-    backgroundColor: palette.action,
-  },
-  tagline: { marginTop: -6, marginBottom: 14, fontSize: 18, lineHeight: 25 },
-  benefit: { flexDirection: 'row', alignItems: 'center', gap: 12 },
-  benefitText: { flex: 1 },
+export const buildStyles = defineStyles(() => ({
+  title: { marginTop: 12 },
+  tagline: { marginTop: -6, fontSize: 18, lineHeight: 25 },
+  progress: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 8 },
+  button: { gap: 12 },
+  pendingButton: { opacity: DISABLED_OPACITY },
+  disclaimer: { textAlign: 'center' },
 }));

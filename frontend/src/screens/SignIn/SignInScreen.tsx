@@ -1,18 +1,22 @@
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
+import { AppLogo } from '../../components/AppLogo/AppLogo';
 import { AppText } from '../../components/AppText/AppText';
 import { ErrorText } from '../../components/ErrorText/ErrorText';
-import { IconCircle } from '../../components/IconCircle/IconCircle';
+import { IconList } from '../../components/IconList/IconList';
 import { SparseScreen } from '../../components/SparseScreen/SparseScreen';
+import { SIGN_IN_ERROR_TEXTS } from '../../constants/signInErrorTexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { usePalette } from '../../hooks/usePalette';
 import { useServices } from '../../hooks/useServices';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { requestCredential } from '../../services/session/requestCredential';
+import { AccountSwitchDialog } from './components/AccountSwitchDialog';
+import { SessionNotice } from './components/SessionNotice';
 import { buildStyles } from './SignInScreen.styles';
 
 const BENEFITS = [
@@ -21,24 +25,43 @@ const BENEFITS = [
   { icon: ShieldCheck, text: 'No ads and no trackers' },
 ];
 
+interface PendingConfirmation {
+  resolve(isConfirmed: boolean): void;
+}
+
 export function SignInScreen(): ReactElement {
   const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
-  const { platform, session } = useServices();
-  const { errorText, runAction } = useAsyncAction();
-  const { SignInButton, requestCredential } = platform.signIn;
+  const services = useServices();
+  const { isPending, errorText, runAction } = useAsyncAction(SIGN_IN_ERROR_TEXTS);
+  const [confirmation, setConfirmation] = useState<PendingConfirmation | null>(null);
+  const { SignInButton } = services.platform.signIn;
+
+  async function confirmAccountSwitch(): Promise<boolean> {
+    const isConfirmed = await new Promise<boolean>(resolve => setConfirmation({ resolve }));
+    setConfirmation(null);
+    return isConfirmed;
+  }
 
   async function signIn(): Promise<void> {
-    const credential = await requestCredential();
-    if (credential !== null) {
-      await session.signIn(credential);
-    }
+    await services.session.signIn(await requestCredential(services), confirmAccountSwitch);
   }
 
   const footer = (
     <>
+      <SessionNotice />
       <ErrorText text={errorText} />
-      <SignInButton isDarkTheme={palette.isDark} onPress={() => runAction(signIn)} />
+      {isPending && (
+        <View aria-live="polite" style={styles.progress}>
+          <ActivityIndicator color={palette.action} />
+          <AppText variant="detailStrong" isMuted>
+            Signing in…
+          </AppText>
+        </View>
+      )}
+      <View style={[styles.button, isPending && styles.pendingButton]}>
+        <SignInButton isDarkTheme={palette.isDark} onPress={() => runAction(signIn)} />
+      </View>
       <AppText variant="detail" isMuted style={styles.disclaimer}>
         Duebell is not for emergencies. Alerts depend on your phone's settings.
       </AppText>
@@ -46,21 +69,15 @@ export function SignInScreen(): ReactElement {
   );
   return (
     <SparseScreen footer={footer}>
-      <View style={styles.logo}>
-        <BellRing size={40} color={palette.onAction} />
-      </View>
-      <AppText role="heading" variant="display">
+      <AppLogo />
+      <AppText role="heading" variant="display" style={styles.title}>
         Duebell
       </AppText>
       <AppText isMuted style={styles.tagline}>
         Reminders that get louder until it's done.
       </AppText>
-      {BENEFITS.map(({ icon, text }) => (
-        <View key={text} style={styles.benefit}>
-          <IconCircle icon={icon} />
-          <AppText style={styles.benefitText}>{text}</AppText>
-        </View>
-      ))}
+      <IconList items={BENEFITS} />
+      {confirmation && <AccountSwitchDialog onAnswer={confirmation.resolve} />}
     </SparseScreen>
   );
 }

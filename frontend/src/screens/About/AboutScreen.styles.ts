@@ -1,0 +1,5 @@
+import { defineStyles } from '../../hooks/useThemedStyles';
+
+export const buildStyles = defineStyles(() => ({
+  identity: { flexDirection: 'row', alignItems: 'center', gap: 16 },
+}));

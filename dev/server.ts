@@ -2,7 +2,7 @@
 import cors from '@fastify/cors';
 
 import { buildApp } from '../backend/src/app';
-import { startWorker } from '../backend/src/worker';
+import { runServer } from '../backend/src/server';
 import { createDevDependencies } from './backendDependencies';
 import { createDatabaseIfMissing, DatabaseUnreachableError, getDatabaseUrl } from './databases';
 
@@ -17,11 +17,10 @@ async function startDevServer(): Promise<void> {
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
   });
   // Test logins need no password, so the server listens on loopback unless HOST says otherwise.
-  const url = await app.listen({
+  const url = await runServer(app, context, {
     host: process.env.HOST ?? 'localhost',
     port: Number(process.env.PORT ?? 3000),
   });
-  await startWorker(context);
   console.log(`Duebell backend: ${url}`);
 }
 

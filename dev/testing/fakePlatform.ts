@@ -43,6 +43,7 @@ export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOp
       shareJsonFile: async (baseName: string, json: string) => sharedFiles.push({ baseName, json }),
       shareText: async (text: string) => sharedTexts.push(text),
     },
+    signIn: { SignInButton: () => null, requestCredential: async () => null },
     storage: new FakeStorage(),
   };
 }

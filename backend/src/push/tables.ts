@@ -22,10 +22,11 @@ export const pendingPushes = pgTable(
       .primaryKey()
       .references(() => events.id, { onDelete: 'cascade' }),
     userId: uuid('user_id').notNull(),
+    sequenceNumber: bigint('sequence_number', { mode: 'number' }).generatedAlwaysAsIdentity(),
     attemptCount: integer('attempt_count').notNull().default(0),
     nextAttemptAt: isoTimestamp('next_attempt_at').notNull(),
   },
-  table => [index().on(table.nextAttemptAt)],
+  table => [index().on(table.nextAttemptAt, table.sequenceNumber)],
 );
 
 /** The devices that are registered with the outbox gateway. Signing out unregisters one. */

@@ -15,6 +15,7 @@ import type { ServiceContext } from '../context';
 import { getOnlyRow } from '../database/rows';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { ConflictError } from '../errors';
+import { readPushPage } from '../push/outbox';
 import { mutateTasks } from '../tasks/service';
 import { readChangePage } from './changes';
 import { mutationResults } from './tables';
@@ -64,7 +65,7 @@ function recordSync({ database, now }: Transaction, userId: string): Promise<Use
 export function syncDevice(
   context: ServiceContext,
   session: Session,
-  { cursor, mutations, settings }: SyncRequest,
+  { cursor, mutations, settings, pushCursor = 0 }: SyncRequest,
 ): Promise<SyncResponse> {
   return runTransaction(context, async transaction => {
     let user = await lockUser(transaction, session.userId);
@@ -73,11 +74,17 @@ export function syncDevice(
       const message = `cursor ${cursor} exceeds the latest version ${user.syncVersion}`;
       throw new ConflictError('cursor_unknown', message);
     }
+    const knownPushCursor = Math.min(pushCursor, user.syncVersion);
     if (settings) {
       user = await updateSettings(transaction, user, settings);
     }
     const results = await applyMutationsOnce(transaction, user, mutations);
     user = await recordSync(transaction, user.id);
-    return { ...(await readChangePage(transaction, user, cursor)), user: toUser(user), results };
+    return {
+      ...(await readChangePage(transaction, user, cursor)),
+      ...(await readPushPage(transaction.database, session.sessionId, knownPushCursor)),
+      user: toUser(user),
+      results,
+    };
   });
 }

@@ -7,21 +7,31 @@ import {
   type TaskMutation,
   type TaskOrigin,
 } from '@duebell/core';
+import { and, eq, type SQL } from 'drizzle-orm';
 
 import type { UserRow } from '../accounts/tables';
+import { reportOutcomes } from '../assignments/outcomes';
+import { cancelRequestsOfEndedSources } from '../assignments/updates';
 import type { Transaction } from '../database/transaction';
-import { listActiveTasks, listAffectedOccurrences } from './queries';
+import { listActiveTasks, listAffectedOccurrences, TASK_COLUMNS } from './queries';
+import { tasks } from './tables';
 import { diffTasks } from './taskChanges';
 import { writeTaskChanges } from './writes';
 
-/** Stores the difference between two states of some tasks of the locked user `ownerId`. */
+/**
+ * Stores the difference between two states of some tasks of the locked user `ownerId`, with its
+ * effects on assignments. Every task write goes through here.
+ */
 export async function saveTasks(
   transaction: Transaction,
   ownerId: string,
   tasksBefore: readonly Task[],
   tasksAfter: readonly Task[],
 ): Promise<void> {
-  await writeTaskChanges(transaction, ownerId, diffTasks(tasksBefore, tasksAfter));
+  const changes = diffTasks(tasksBefore, tasksAfter);
+  await writeTaskChanges(transaction, ownerId, changes);
+  await cancelRequestsOfEndedSources(transaction, ownerId, changes);
+  await reportOutcomes(transaction, ownerId, changes);
 }
 
 /**
@@ -61,4 +71,19 @@ export async function moveFloatingTasks(
     activeTasks,
     advanceTasks(activeTasks, transaction.now, timezone),
   );
+}
+
+/** Sets `origin` on each task of the locked user `ownerId` that matches `condition`. */
+export async function setTaskOrigin(
+  transaction: Transaction,
+  ownerId: string,
+  condition: SQL,
+  origin: Partial<Pick<Task, 'creatorId' | 'spaceId'>>,
+): Promise<void> {
+  const tasksBefore = await transaction.database
+    .select(TASK_COLUMNS)
+    .from(tasks)
+    .where(and(eq(tasks.ownerId, ownerId), condition));
+  const tasksAfter = tasksBefore.map(task => ({ ...task, ...origin }));
+  await saveTasks(transaction, ownerId, tasksBefore, tasksAfter);
 }

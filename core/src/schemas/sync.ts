@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MAX_SYNC_MUTATION_COUNT } from './limits';
 import { errorResponseSchema, timestampSchema } from './primitives';
+import { spaceEventSchema } from './spaces';
 import { taskSchema } from './task';
 import { taskMutationSchema } from './taskMutation';
 import { settingsChangesSchema, settingsSchema, userSchema } from './user';
@@ -18,6 +19,8 @@ export const syncRequestSchema = z.object({
   cursor: z.int().min(0),
   mutations: z.array(taskMutationSchema).max(MAX_SYNC_MUTATION_COUNT),
   settings: settingsUpdateSchema.optional(),
+  /** The `pushCursor` of the last reply whose pushes were shown. */
+  pushCursor: z.int().min(0).optional(),
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
@@ -27,7 +30,16 @@ const mutationResultSchema = z.object({
 });
 export type MutationResult = z.infer<typeof mutationResultSchema>;
 
-export const syncResponseSchema = z.object({
+const pushPageSchema = z.object({
+  /** False until this session has registered with `PUT /account/push-token`. */
+  hasPushToken: z.boolean(),
+  /** Oldest first. */
+  pushes: z.array(spaceEventSchema),
+  pushCursor: z.int(),
+});
+export type PushPage = z.infer<typeof pushPageSchema>;
+
+export const syncResponseSchema = pushPageSchema.extend({
   cursor: z.int(),
   hasMore: z.boolean(),
   /** Applied before `tasks`, because a removed occurrence can be created again. */

@@ -88,6 +88,7 @@ CREATE TABLE "events" (
 CREATE TABLE "pending_pushes" (
 	"event_id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "pending_pushes_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
 	"attempt_count" integer DEFAULT 0 NOT NULL,
 	"next_attempt_at" timestamp with time zone NOT NULL
 );
@@ -206,7 +207,7 @@ CREATE INDEX "assignments_task_id_index" ON "assignments" USING btree ("task_id"
 CREATE INDEX "assignments_space_id_index" ON "assignments" USING btree ("space_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "events_space_id_sequence_number_index" ON "events" USING btree ("space_id","sequence_number");--> statement-breakpoint
-CREATE INDEX "pending_pushes_next_attempt_at_index" ON "pending_pushes" USING btree ("next_attempt_at");--> statement-breakpoint
+CREATE INDEX "pending_pushes_next_attempt_at_sequence_number_index" ON "pending_pushes" USING btree ("next_attempt_at","sequence_number");--> statement-breakpoint
 CREATE INDEX "push_outbox_session_id_sync_version_index" ON "push_outbox" USING btree ("session_id","sync_version");--> statement-breakpoint
 CREATE INDEX "push_outbox_created_at_index" ON "push_outbox" USING btree ("created_at");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint

@@ -5,6 +5,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 
 import { registerAccountRoutes } from './accounts/routes';
 import { registerAgentTokenRoutes } from './agentTokens/routes';
+import { registerAssignmentRoutes } from './assignments/routes';
 import { addAuthenticationHook } from './auth/guard';
 import { registerAuthRoutes } from './auth/routes';
 import type { RoutePlugin, ServiceContext } from './context';
@@ -12,11 +13,16 @@ import { createPool, getDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { handleError } from './errorHandler';
 import { NotFoundError } from './errors';
+import { registerEventRoutes } from './events/routes';
 import { registerHealthRoutes } from './health/routes';
 import { addJsonBodyParser } from './jsonBody';
 import { buildLoggerOptions } from './logging';
+import { createOutboxPushGateway } from './push/outbox';
+import type { PushGateway } from './push/pushGateway';
+import { registerPushRoutes } from './push/routes';
 import { createRealtimeEmitter } from './realtime/emitter';
 import { authenticateSockets, createSocketServer } from './realtime/socketServer';
+import { registerSpaceRoutes } from './spaces/routes';
 import { registerSyncRoutes } from './sync/routes';
 
 const POOL_CONNECTION_COUNT = 12;
@@ -25,6 +31,10 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
+  registerSpaceRoutes,
+  registerAssignmentRoutes,
+  registerEventRoutes,
+  registerPushRoutes,
   registerAgentTokenRoutes,
   registerHealthRoutes,
 ];
@@ -35,6 +45,8 @@ export interface AppDependencies extends Pick<
 > {
   databaseUrl: string;
   logLevel: LogLevel;
+  /** Defaults to the PostgreSQL outbox. */
+  pushGateway?: PushGateway;
   trustProxy?: FastifyServerOptions['trustProxy'];
 }
 
@@ -54,12 +66,15 @@ export async function buildApp(
   await migrateDatabase(pool);
 
   const io = createSocketServer(app, databaseUrl);
+  const realtime = createRealtimeEmitter(io);
   const context: ServiceContext = {
     ...services,
     pool,
     database: getDatabase(pool),
     log: app.log,
-    realtime: createRealtimeEmitter(io),
+    realtime,
+    pushGateway:
+      services.pushGateway ?? createOutboxPushGateway({ pool, clock: services.clock, realtime }),
   };
   authenticateSockets(io, context);
 

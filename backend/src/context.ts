@@ -5,6 +5,7 @@ import type { Pool } from 'pg';
 import type { IdentityProviders } from './auth/identityProvider';
 import type { Clock } from './clock';
 import type { Database } from './database/connection';
+import type { PushGateway } from './push/pushGateway';
 import type { RealtimeEmitter } from './realtime/emitter';
 
 /** The dependencies of every service function. */
@@ -14,6 +15,7 @@ export interface ServiceContext {
   clock: Clock;
   log: FastifyBaseLogger;
   realtime: RealtimeEmitter;
+  pushGateway: PushGateway;
   identityProviders: IdentityProviders;
   /** The 32-byte key that encrypts the providers' refresh tokens. */
   refreshTokenKey: Uint8Array;

@@ -2,6 +2,8 @@ import { Logger, parseCronItems, run, type Runner } from 'graphile-worker';
 
 import { retryRevocations } from './auth/revocations';
 import type { ServiceContext } from './context';
+import { deleteOldPushes, sendPendingPushes } from './push/jobs';
+import { SEND_PUSHES_JOB_NAME } from './push/queue';
 import { deleteExpiredRateLimits } from './rateLimits/service';
 import { deleteOldMutationResults } from './sync/jobs';
 import { markMissedTasks, purgeDeletedTasks } from './tasks/jobs';
@@ -23,6 +25,8 @@ interface Job {
 const JOBS: Job[] = [
   { name: 'mark_missed_tasks', cronPattern: EVERY_MINUTE, runJob: markMissedTasks },
   { name: 'retry_revocations', cronPattern: EVERY_MINUTE, runJob: retryRevocations },
+  { name: SEND_PUSHES_JOB_NAME, cronPattern: EVERY_MINUTE, runJob: sendPendingPushes },
+  { name: 'delete_old_pushes', cronPattern: EVERY_HOUR, runJob: deleteOldPushes },
   { name: 'purge_deleted_tasks', cronPattern: EVERY_HOUR, runJob: purgeDeletedTasks },
   {
     name: 'delete_old_mutation_results',

@@ -6,6 +6,7 @@ import { createRealtimeClient, type RealtimeClient } from './realtime/realtimeCl
 import type { ServiceContext } from './serviceContext';
 import { createSessionManager, type SessionManager } from './session/sessionManager';
 import { createSettingsEditor, type SettingsEditor } from './settings/settingsEditor';
+import { createSpaceClient, type SpaceClient } from './spaces/spaceClient';
 import { createSynchronizer, type Synchronizer } from './sync/synchronizer';
 import { createTaskEditor, type TaskEditor } from './tasks/taskEditor';
 
@@ -16,6 +17,7 @@ export interface AppServices extends ServiceContext {
   settingsEditor: SettingsEditor;
   synchronizer: Synchronizer;
   realtime: RealtimeClient;
+  spaces: SpaceClient;
   agentTokens: AgentTokenClient;
 }
 
@@ -27,13 +29,15 @@ export function createAppServices(platform: PlatformServices): AppServices {
     reportError: error => platform.crashReporter.captureException(error),
   };
   const session = createSessionManager(context);
+  const synchronizer = createSynchronizer(context, session.http);
   return {
     ...context,
     session,
     taskEditor: createTaskEditor(context),
     settingsEditor: createSettingsEditor(context),
-    synchronizer: createSynchronizer(context, session.http),
+    synchronizer,
     realtime: createRealtimeClient(context, session.getSessionToken),
+    spaces: createSpaceClient(context, session.http, synchronizer),
     agentTokens: createAgentTokenClient(context, session.http),
   };
 }

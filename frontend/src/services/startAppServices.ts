@@ -1,6 +1,7 @@
 import type { AppServices } from './appServices';
 import { refreshClock, startClockTicker } from './clock/clockTicker';
 import { watchCrashReportUser } from './session/watchCrashReportUser';
+import { startSpaces } from './spaces/startSpaces';
 import { startSync } from './sync/startSync';
 
 /** Connects the services to the device and loads the local data. Returns the function that stops them. */
@@ -10,6 +11,7 @@ export function startAppServices(services: AppServices): () => void {
     services.platform.appLifecycle.addListener(() => refreshClock(services)),
     watchCrashReportUser(services),
     ...startSync(services),
+    ...startSpaces(services),
   ];
   services.session.loadLocalData();
   return () => stopFunctions.forEach(stopFunction => stopFunction());

@@ -1,21 +1,12 @@
 /** User text for recurrence rules. */
-import {
-  getLocalDate,
-  getLocalDue,
-  hasDueTime,
-  LAST_POSITION,
-  parseRecurrence,
-  type Frequency,
-  type Recurrence,
-  type Schedule,
-} from '@duebell/core';
+import { LAST_POSITION, type Frequency, type Recurrence, type Schedule } from '@duebell/core';
 
 import {
   findWeekdayDate,
   ORDERED_WEEKDAYS,
   WORKING_WEEKDAYS,
 } from '../services/schedules/localDates';
-import { fillImplicitDays, type DaySelection } from '../services/schedules/recurrenceDays';
+import { readRecurrence, type DaySelection } from '../services/schedules/recurrenceDays';
 import { formatLocalDate } from './dateTimeText';
 
 export const FREQUENCY_TEXTS: Record<Frequency, { adverb: string; unit: string }> = {
@@ -99,24 +90,20 @@ function formatPattern(recurrence: Recurrence): string {
   return month === null ? `${period} on ${days}` : `${period} on ${days} of ${formatMonth(month)}`;
 }
 
-function formatEnd({ count, until }: Recurrence, timezone: string): string | null {
+function formatEnd({ count, until }: Recurrence): string | null {
   if (count !== null) {
     return count === 1 ? 'last time' : `${count} times left`;
   }
-  if (until === null) {
-    return null;
-  }
-  const untilDate = until.includes('T') ? getLocalDate(Date.parse(until), timezone) : until;
-  return `until ${formatLocalDate(untilDate, 'D MMM YYYY')}`;
+  return until === null ? null : `until ${formatLocalDate(until, 'D MMM YYYY')}`;
 }
 
 /** "Daily", "Weekly on Tuesday" or "Monthly on the 1st, 3 times left". "Never" for a one-off. */
 export function formatRecurrenceText(schedule: Schedule): string {
-  if (schedule.rrule === null || !hasDueTime(schedule)) {
+  const recurrence = readRecurrence(schedule);
+  if (recurrence === null) {
     return 'Never';
   }
-  const recurrence = fillImplicitDays(parseRecurrence(schedule.rrule), getLocalDue(schedule).date);
   const pattern = formatPattern(recurrence);
-  const end = formatEnd(recurrence, schedule.tz);
+  const end = formatEnd(recurrence);
   return end === null ? pattern : `${pattern}, ${end}`;
 }

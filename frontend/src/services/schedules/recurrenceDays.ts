@@ -1,5 +1,14 @@
 /** Relates the days of a rule to the date of its current occurrence. */
-import { addDays, LAST_POSITION, type Recurrence } from '@duebell/core';
+import {
+  addDays,
+  getLocalDate,
+  getLocalDue,
+  hasDueTime,
+  LAST_POSITION,
+  parseRecurrence,
+  type Recurrence,
+  type Schedule,
+} from '@duebell/core';
 
 import { getMonth, getMonthDay, getWeekday, WEEK_DAY_COUNT } from './localDates';
 
@@ -38,7 +47,7 @@ export function listDaySelections(localDate: string): DaySelection[] {
 }
 
 /** Returns an equivalent rule that names the days which `recurrence` takes from `localDate`. */
-export function fillImplicitDays(recurrence: Recurrence, localDate: string): Recurrence {
+function fillImplicitDays(recurrence: Recurrence, localDate: string): Recurrence {
   const hasDays = recurrence.weekdays.length > 0 || recurrence.monthDays.length > 0;
   const monthDays = hasDays ? recurrence.monthDays : [getMonthDay(localDate)];
   switch (recurrence.frequency) {
@@ -51,6 +60,17 @@ export function fillImplicitDays(recurrence: Recurrence, localDate: string): Rec
     case 'yearly':
       return { ...recurrence, monthDays, month: recurrence.month ?? getMonth(localDate) };
   }
+}
+
+/** Returns the rule of `schedule` as the user sees it: with named days, and `until` as a local date. */
+export function readRecurrence(schedule: Schedule): Recurrence | null {
+  if (schedule.rrule === null || !hasDueTime(schedule)) {
+    return null;
+  }
+  const recurrence = fillImplicitDays(parseRecurrence(schedule.rrule), getLocalDue(schedule).date);
+  return recurrence.until?.includes('T')
+    ? { ...recurrence, until: getLocalDate(Date.parse(recurrence.until), schedule.tz) }
+    : recurrence;
 }
 
 function countsFromMonthEnd({ weekdayOrdinals, monthDays }: DaySelection): boolean {

@@ -1,0 +1,60 @@
+import {
+  getLatestTimestamp,
+  getLocalDate,
+  listOccurrenceAlerts,
+  type EscalationFields,
+} from '@duebell/core';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { formatLocalDate, formatTime, getDayOffset } from '../../format/dateTimeText';
+import { useClock } from '../../hooks/useClock';
+import { useEscalationContext } from '../../hooks/useEscalationContext';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
+import type { ClockReading } from '../../redux/slices/clockSlice';
+import { AppText } from '../AppText/AppText';
+import { QuietHoursNote } from '../QuietHoursNote/QuietHoursNote';
+import { listEscalationStages } from './escalationStages';
+import { buildStyles } from './EscalationTimeline.styles';
+
+/** "20:10", or "Wed 07:00" if `fireAt` is not on the day of `dueAt`. */
+function formatStageTime(fireAt: string, dueAt: string, clock: ClockReading): string {
+  const time = formatTime(fireAt, clock);
+  if (getDayOffset(fireAt, clock) === getDayOffset(dueAt, clock)) {
+    return time;
+  }
+  return `${formatLocalDate(getLocalDate(Date.parse(fireAt), clock.timezone), 'ddd')} ${time}`;
+}
+
+/** The stages of the alert plan as rising bars. Renders nothing without a due time. */
+export function EscalationTimeline({ task }: { task: EscalationFields }): ReactElement | null {
+  const styles = useThemedStyles(buildStyles);
+  const clock = useClock();
+  const context = useEscalationContext();
+  const { dueAt, snoozeUntil, level } = task;
+  if (dueAt === null) {
+    return null;
+  }
+  const stages = listEscalationStages(listOccurrenceAlerts(task, context), level);
+  return (
+    <View style={styles.timeline}>
+      <View style={styles.stages}>
+        {stages.map(({ kind, label, fireAt }) => {
+          const timeText = formatStageTime(fireAt, dueAt, clock);
+          return (
+            <View key={kind} accessible aria-label={`${label}, ${timeText}`} style={styles.stage}>
+              <View style={styles.barArea}>
+                <View style={[styles.bar, styles[kind]]} />
+              </View>
+              <AppText variant="badge">{timeText}</AppText>
+              <AppText variant="detail" isMuted style={styles.label}>
+                {label}
+              </AppText>
+            </View>
+          );
+        })}
+      </View>
+      <QuietHoursNote timestamp={getLatestTimestamp(dueAt, snoozeUntil)} level={level} />
+    </View>
+  );
+}

@@ -1,0 +1,21 @@
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@duebell/core';
+
+const UNSTORABLE_CHARACTER_TEXT = "There's a character here that can't be saved. Try retyping it.";
+
+/** Keyed by the field of `taskDraftSchema`, then by zod's issue code. */
+const DRAFT_ERROR_TEXTS: Partial<Record<string, Partial<Record<string, string>>>> = {
+  title: {
+    too_small: 'Give the reminder a title.',
+    too_big: `Keep the title to ${MAX_TITLE_LENGTH} characters or fewer.`,
+    custom: UNSTORABLE_CHARACTER_TEXT,
+  },
+  notes: {
+    too_big: `Keep the notes to ${MAX_NOTES_LENGTH} characters or fewer.`,
+    custom: UNSTORABLE_CHARACTER_TEXT,
+  },
+  dueAt: { custom: 'Pick a date closer to today.' },
+};
+
+export function getDraftErrorText(fieldName: string, issueCode: string): string {
+  return DRAFT_ERROR_TEXTS[fieldName]?.[issueCode] ?? "This can't be saved. Please check it.";
+}

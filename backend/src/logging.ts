@@ -6,7 +6,10 @@ type LoggedError = { type: string; message: string; stack: string };
  * Keeps an error's class, code and stack frames. Its message is dropped, because Drizzle and
  * PostgreSQL put query parameters, which are user content, in their messages.
  */
-function serializeError(error: Error): LoggedError {
+function serializeError(error: unknown): LoggedError {
+  if (!(error instanceof Error)) {
+    return { type: typeof error, message: '', stack: '' };
+  }
   const rootError = error.cause instanceof Error ? error.cause : error;
   const stack = error.stack ?? '';
   const messageIndex = stack.indexOf(error.message);

@@ -9,9 +9,11 @@ export interface Transaction {
   emitAfterCommit: RealtimeEmitter['emitToUser'];
 }
 
+export type TransactionContext = Pick<ServiceContext, 'pool' | 'clock' | 'realtime'>;
+
 /** Runs `work` in one transaction. `work` must not use `context.database`, which is the pool. */
 export async function runTransaction<Result>(
-  context: ServiceContext,
+  context: TransactionContext,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
   const emitCallbacks: (() => void)[] = [];

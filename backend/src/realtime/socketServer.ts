@@ -30,6 +30,23 @@ function createAdapterPool(databaseUrl: string, log: FastifyBaseLogger): Pool {
   return pool;
 }
 
+/**
+ * Events from other processes are lost while the adapter has no LISTEN connection. Once a new one
+ * works, this closes the transport of each local socket, so that its client reconnects and refetches.
+ */
+function reconnectSocketsAfterOutage(io: Server, pool: Pool): void {
+  let hasListened = false;
+  pool.on('connect', client => {
+    // Only the LISTEN client receives notifications, and the adapter sends one at least every 5 s.
+    client.once('notification', () => {
+      if (hasListened) {
+        io.sockets.sockets.forEach(socket => socket.conn.close());
+      }
+      hasListened = true;
+    });
+  });
+}
+
 export function createSocketServer(app: FastifyInstance, databaseUrl: string): Server {
   const pool = createAdapterPool(databaseUrl, app.log);
   const io = new Server(app.server, {
@@ -40,6 +57,7 @@ export function createSocketServer(app: FastifyInstance, databaseUrl: string): S
       errorHandler: error => app.log.warn({ err: error }, 'Socket.IO adapter failed'),
     }),
   });
+  reconnectSocketsAfterOutage(io, pool);
   // Open sockets would keep the HTTP server from closing.
   app.addHook('preClose', async () => {
     io.engine.close();

@@ -1,1 +1,2 @@
-export {};
+export { parseQuickAdd, type QuickAddOptions, type QuickAddResult } from './parseQuickAdd';
+export type { QuickAddField } from './types';

@@ -1,0 +1,89 @@
+import { DEFAULT_LEVEL, type Level, type Schedule } from '../schemas/task';
+import { getLocalDate } from '../time';
+import { buildTitle } from './buildTitle';
+import { findPhrases } from './findPhrases';
+import { isRecurring } from './resolveRecurrence';
+import { createEmptySchedule, resolveSchedule } from './resolveSchedule';
+import { listDayMinutes, swapMeridiem } from './resolveTime';
+import { selectPhrases } from './selectPhrases';
+import type { Phrase, QuickAddField, ReferenceTime, ReminderParts } from './types';
+import { collapseSpaces, getOffsets, splitWords } from './words';
+
+export interface QuickAddOptions {
+  now: Date;
+  timezone: string;
+  /** The fields that the user cleared. Their words stay in the title. */
+  ignoredFields?: readonly QuickAddField[];
+}
+
+export interface QuickAddResult extends Schedule {
+  /** Not validated: it is empty if the text has only a schedule, and it can be too long. */
+  title: string;
+  level: Level;
+  /** The fields whose words were removed from the title, and which `ignoredFields` can clear. */
+  parsedFields: QuickAddField[];
+  /** The schedule with the other of AM and PM, if the text named neither. */
+  alternativeSchedule: Schedule | null;
+  /** Unsupported or ambiguous phrases, as typed. They stay in the title. */
+  unsupportedPhrases: string[];
+}
+
+/** Longer text cannot leave a title within `MAX_TITLE_LENGTH`, so it is not searched. */
+const MAX_PARSED_LENGTH = 1_000;
+const FIELDS: QuickAddField[] = ['date', 'time', 'recurrence', 'level'];
+
+interface Resolution {
+  phrases: Phrase[];
+  parts: ReminderParts;
+  schedule: Schedule | null;
+}
+
+/** If the recurrence phrases give no valid series together, they all become unsupported. */
+function resolvePhrases(phrases: Phrase[], reference: ReferenceTime): Resolution {
+  const parts: ReminderParts = Object.assign({}, ...phrases.map(phrase => phrase.parts));
+  const schedule = resolveSchedule(parts, listDayMinutes(parts, reference), reference);
+  if (schedule === null && isRecurring(parts)) {
+    return resolvePhrases(
+      phrases.map(phrase => (phrase.field === 'recurrence' ? { ...phrase, parts: null } : phrase)),
+      reference,
+    );
+  }
+  return { phrases, parts, schedule };
+}
+
+function resolveAlternative(
+  { parts, schedule }: Resolution,
+  reference: ReferenceTime,
+): Schedule | null {
+  const isMeridiemInferred = parts.clockTime?.isMeridiemMissing && !parts.dayPeriod;
+  return isMeridiemInferred && schedule?.localDueTime
+    ? resolveSchedule(parts, [swapMeridiem(schedule.localDueTime)], reference)
+    : null;
+}
+
+/** Parses a reminder in plain English. A returned due time is always after `now`. */
+export function parseQuickAdd(
+  input: string,
+  { now, timezone, ignoredFields = [] }: QuickAddOptions,
+): QuickAddResult {
+  const nowMs = now.getTime();
+  const reference = { nowMs, timezone, today: getLocalDate(nowMs, timezone) };
+  const text = collapseSpaces(input);
+  const words = text.length <= MAX_PARSED_LENGTH ? splitWords(text) : [];
+  const selectedPhrases = selectPhrases(findPhrases(words, reference), words).filter(
+    phrase => !ignoredFields.includes(phrase.field),
+  );
+  const resolution = resolvePhrases(selectedPhrases, reference);
+  const appliedPhrases = resolution.phrases.filter(phrase => phrase.parts !== null);
+
+  return {
+    title: buildTitle(text, words, appliedPhrases),
+    level: resolution.parts.level ?? DEFAULT_LEVEL,
+    parsedFields: FIELDS.filter(field => appliedPhrases.some(phrase => phrase.field === field)),
+    alternativeSchedule: resolveAlternative(resolution, reference),
+    unsupportedPhrases: resolution.phrases
+      .filter(phrase => phrase.parts === null)
+      .map(phrase => text.slice(...getOffsets(words, phrase))),
+    ...(resolution.schedule ?? createEmptySchedule(timezone)),
+  };
+}

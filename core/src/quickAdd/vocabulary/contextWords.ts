@@ -1,0 +1,40 @@
+/** Words next to a phrase that show whether it describes the schedule or the task. */
+
+function createWordSet(words: string): ReadonlySet<string> {
+  return new Set(words.trim().split(/\s+/));
+}
+
+/** With a noun after the phrase, these make it an adjective: "the 3pm meeting". */
+export const DETERMINERS = createWordSet('the a an my our your his their');
+
+/** These make the next word a part of the task: "Black Friday", "notes from Monday". */
+export const TITLE_MODIFIERS = createWordSet(`
+  the my our your their some no of from to about since last
+  black cyber good easter palm ash shrove pancake taco super giving ruby freaky high full
+`);
+
+/** These make the next number a label or a quantity: "room 8", "take 2 in the morning". */
+export const NUMBER_LABELS = createWordSet(`
+  apartment apt bus channel chapter chapters episode episodes exercise exercises flat floor gate
+  grade item lesson level line number page pages part platform question questions room route season
+  seat section size step table take terminal unit version week year
+`);
+
+/** These make the next "3:16" a reference or a ratio. */
+export const RATIO_LABELS = createWordSet(`
+  acts corinthians exodus genesis isaiah proverbs psalm psalms ratio romans scale verse
+`);
+
+/** These start a new clause, so the phrase before them is complete: "Monday about the lease". */
+export const CLAUSE_STARTERS = createWordSet(`
+  about after and around as asap at because before bring but by don't dont during for from if in
+  inside instead near on or outside over please pls plz re regarding so thanks that then to unless
+  until via w when while with without
+`);
+
+/** These form a name with the phrase before them: "Monday report", "sat nav". */
+export const COMPOUND_NOUNS = createWordSet(`
+  addams agenda amendment anniversary ave avenue birthday blues club crossword draft edition exam
+  fever floor grade league lights live market meeting meetings nav newsletter newspaper notes paper
+  papers playlist practice prep report reports roast school scores street times
+`);

@@ -17,6 +17,8 @@ import { registerEventRoutes } from './events/routes';
 import { registerHealthRoutes } from './health/routes';
 import { addJsonBodyParser } from './jsonBody';
 import { buildLoggerOptions } from './logging';
+import { registerMcpRoutes } from './mcp/routes';
+import { registerOpenApi } from './openapi/routes';
 import { createOutboxPushGateway } from './push/outbox';
 import type { PushGateway } from './push/pushGateway';
 import { registerPushRoutes } from './push/routes';
@@ -24,6 +26,7 @@ import { createRealtimeEmitter } from './realtime/emitter';
 import { authenticateSockets, createSocketServer } from './realtime/socketServer';
 import { registerSpaceRoutes } from './spaces/routes';
 import { registerSyncRoutes } from './sync/routes';
+import { registerTaskRoutes } from './tasks/routes';
 
 const POOL_CONNECTION_COUNT = 12;
 
@@ -31,6 +34,8 @@ const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
   registerAccountRoutes,
   registerSyncRoutes,
+  registerTaskRoutes,
+  registerMcpRoutes,
   registerSpaceRoutes,
   registerAssignmentRoutes,
   registerEventRoutes,
@@ -87,6 +92,7 @@ export async function buildApp(
   });
   await app.register(helmet);
   addAuthenticationHook(app, context);
+  await registerOpenApi(app);
   for (const plugin of ROUTE_PLUGINS) {
     app.register(plugin, { context });
   }

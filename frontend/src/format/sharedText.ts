@@ -1,8 +1,21 @@
-import type { Space, SpaceEvent } from '@duebell/core';
+import {
+  DAY_MS,
+  getLocalDate,
+  HOUR_MS,
+  MINUTE_MS,
+  type Space,
+  type SpaceEvent,
+} from '@duebell/core';
+
+import type { ClockReading } from '../redux/slices/clockSlice';
+import { formatDuration, formatLocalDate, getDayOffset } from './dateTimeText';
+import { formatShortTime } from './shortTimeText';
 
 const UNNAMED_MEMBER_TEXT = 'Someone';
 const INVITE_CODE_GROUP_LENGTH = 4;
 const MAX_LISTED_NAME_COUNT = 3;
+/** Beyond this age a weekday name alone is ambiguous. */
+const MAX_WEEKDAY_AGE_MS = 6 * DAY_MS;
 
 const VERB_BY_EVENT_TYPE: Record<Exclude<SpaceEvent['type'], 'assigned'>, string> = {
   accepted: 'accepted',
@@ -27,9 +40,31 @@ export function formatMemberList({ members }: Space, userId: string | null): str
     : `${names.slice(0, 2).join(', ')} and ${names.length - 2} others`;
 }
 
+/** Returns what happens if `userId` leaves `space`. */
+export function formatLeaveWarning({ members, ownerId }: Space, userId: string): string {
+  const oldestOtherMember = members.find(member => member.id !== userId);
+  if (oldestOtherMember === undefined) {
+    return "You're the only one here, so the space will be deleted.";
+  }
+  const warning =
+    'Unanswered requests to and from you are cancelled. Tasks you accepted stay yours.';
+  return ownerId === userId
+    ? `${warning} ${formatMemberName(oldestOtherMember.displayName)} becomes the owner.`
+    : warning;
+}
+
 /** Returns "ABCD-EFGH". */
 export function formatInviteCode(inviteCode: string): string {
   return `${inviteCode.slice(0, INVITE_CODE_GROUP_LENGTH)}-${inviteCode.slice(INVITE_CODE_GROUP_LENGTH)}`;
+}
+
+/** Returns "today 17:00", "Fri 09:00" or "no due time". */
+export function formatDueText(dueAt: string | null, clock: ClockReading): string {
+  if (dueAt === null) {
+    return 'no due time';
+  }
+  const timeText = formatShortTime(dueAt, clock);
+  return getDayOffset(dueAt, clock) === 0 ? `today ${timeText}` : timeText;
 }
 
 /** Returns who did what, as `userId` reads it: "Alex finished" or "You asked Noor to do". */
@@ -40,4 +75,17 @@ export function formatEventAction(event: SpaceEvent, userId: string | null): str
   }
   const assigneeName = event.assigneeId === userId ? 'you' : formatMemberName(event.assigneeName);
   return `${actorName} asked ${assigneeName} to do`;
+}
+
+/** Returns "Now", "5 min", "3 h", "Tue" or "12 Jan". */
+export function formatEventAge(timestamp: string, { nowMs, timezone }: ClockReading): string {
+  const ageMs = nowMs - Date.parse(timestamp);
+  if (ageMs < MINUTE_MS) {
+    return 'Now';
+  }
+  if (ageMs < DAY_MS) {
+    return formatDuration(ageMs < HOUR_MS ? ageMs : ageMs - (ageMs % HOUR_MS));
+  }
+  const date = getLocalDate(Date.parse(timestamp), timezone);
+  return formatLocalDate(date, ageMs < MAX_WEEKDAY_AGE_MS ? 'ddd' : 'D MMM');
 }

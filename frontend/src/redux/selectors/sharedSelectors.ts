@@ -1,4 +1,4 @@
-import type { Assignment, Space } from '@duebell/core';
+import type { Assignment, Member, Space } from '@duebell/core';
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { StoreState } from '../store';
@@ -11,6 +11,21 @@ export function selectSpaces(state: StoreState): Space[] {
 export function selectSpace(state: StoreState, spaceId: string): Space | undefined {
   return selectSpaces(state).find(space => space.id === spaceId);
 }
+
+export interface AssigneeGroup {
+  space: Space;
+  otherMembers: Member[];
+}
+
+/** Who the user can ask: in `spaceId`, or without it in every space that has another member. */
+export const selectAssigneeGroups = createSelector(
+  [selectSpaces, selectUserId, (_state: StoreState, spaceId: string | undefined) => spaceId],
+  (spaces, userId, spaceId): AssigneeGroup[] =>
+    spaces
+      .filter(space => spaceId === undefined || space.id === spaceId)
+      .map(space => ({ space, otherMembers: space.members.filter(({ id }) => id !== userId) }))
+      .filter(group => group.otherMembers.length > 0),
+);
 
 function selectAssignments(state: StoreState): Assignment[] {
   return state.shared.assignments;

@@ -24,6 +24,7 @@ export function startSpaces(services: AppServices): (() => void)[] {
     watchStore(store, selectIsSignedIn, isSignedIn => {
       if (isSignedIn) {
         spaces.loadStoredContent().catch(reportError);
+        spaces.refreshContent();
       }
     }),
     platform.appLifecycle.addListener(isForeground => isForeground && spaces.refreshContent()),

@@ -16,6 +16,9 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRequestCount } from '../../redux/selectors/sharedSelectors';
 import { GreetingRow } from './components/GreetingRow/GreetingRow';
+import { MyTasksTab } from './components/MyTasksTab/MyTasksTab';
+import { QuickAddCard } from './components/QuickAdd/QuickAddCard';
+import { SharedTab } from './components/SharedTab/SharedTab';
 import { buildStyles } from './HomeScreen.styles';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
@@ -55,8 +58,10 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
         contentContainerStyle={styles.quickAddContent}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-      ></ScrollView>
-      <View style={styles.tabContent}></View>
+      >
+        <QuickAddCard />
+      </ScrollView>
+      <View style={styles.tabContent}>{isTasksTab ? <MyTasksTab /> : <SharedTab />}</View>
       {!isTyping && (
         <SafeAreaView edges={['bottom']}>
           <OfflineBanner />

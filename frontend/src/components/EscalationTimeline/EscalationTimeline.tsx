@@ -4,6 +4,7 @@ import {
   listOccurrenceAlerts,
   type EscalationFields,
 } from '@duebell/core';
+import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -13,6 +14,7 @@ import { useEscalationContext } from '../../hooks/useEscalationContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { ClockReading } from '../../redux/slices/clockSlice';
 import { AppText } from '../AppText/AppText';
+import { InlineNote } from '../InlineNote/InlineNote';
 import { QuietHoursNote } from '../QuietHoursNote/QuietHoursNote';
 import { listEscalationStages } from './escalationStages';
 import { buildStyles } from './EscalationTimeline.styles';
@@ -26,14 +28,14 @@ function formatStageTime(fireAt: string, dueAt: string, clock: ClockReading): st
   return `${formatLocalDate(getLocalDate(Date.parse(fireAt), clock.timezone), 'ddd')} ${time}`;
 }
 
-/** The stages of the alert plan as rising bars. Renders nothing without a due time. */
-export function EscalationTimeline({ task }: { task: EscalationFields }): ReactElement | null {
+/** The stages of the alert plan as rising bars. */
+export function EscalationTimeline({ task }: { task: EscalationFields }): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const clock = useClock();
   const context = useEscalationContext();
   const { dueAt, snoozeUntil, level } = task;
   if (dueAt === null) {
-    return null;
+    return <InlineNote icon={BellOff} text="It won't alert until it has a due time." />;
   }
   const stages = listEscalationStages(listOccurrenceAlerts(task, context), level);
   return (

@@ -1,5 +1,4 @@
 import type { TaskDraft } from '@duebell/core';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -11,7 +10,6 @@ import { NudgeRow } from '../DurationRow/NudgeRow';
 import { ErrorText } from '../ErrorText/ErrorText';
 import { EscalationTimeline } from '../EscalationTimeline/EscalationTimeline';
 import { FieldGroup } from '../FieldGroup/FieldGroup';
-import { InlineNote } from '../InlineNote/InlineNote';
 import { LevelSheet } from '../LevelSheet/LevelSheet';
 import { SheetRow } from '../SheetRow/SheetRow';
 import { getDraftErrorText } from './draftErrorTexts';
@@ -60,9 +58,6 @@ export function TaskFormFields({
         <View>
           <View style={styles.timeline}>
             <EscalationTimeline task={{ ...draft, snoozeUntil }} />
-            {draft.dueAt === null && (
-              <InlineNote icon={BellOff} text="It won't alert until it has a due time." />
-            )}
           </View>
           <SheetRow
             icon={levelBadge.icon}

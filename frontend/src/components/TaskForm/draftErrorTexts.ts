@@ -1,4 +1,4 @@
-import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH } from '@duebell/core';
+import { MAX_NOTES_LENGTH, MAX_TITLE_LENGTH, taskDraftSchema, type TaskDraft } from '@duebell/core';
 
 const UNSTORABLE_CHARACTER_TEXT = "There's a character here that can't be saved. Try retyping it.";
 
@@ -18,4 +18,10 @@ const DRAFT_ERROR_TEXTS: Partial<Record<string, Partial<Record<string, string>>>
 
 export function getDraftErrorText(fieldName: string, issueCode: string): string {
   return DRAFT_ERROR_TEXTS[fieldName]?.[issueCode] ?? "This can't be saved. Please check it.";
+}
+
+/** Returns the user text for the first invalid field of `draft`, or null if it is valid. */
+export function findDraftErrorText(draft: TaskDraft): string | null {
+  const issue = taskDraftSchema.safeParse(draft).error?.issues[0];
+  return issue ? getDraftErrorText(String(issue.path[0]), issue.code) : null;
 }

@@ -15,5 +15,6 @@ export const buildStyles = defineStyles(palette => ({
     borderRadius: PILL_RADIUS,
     backgroundColor: palette.background,
   },
+  suggestion: { borderStyle: 'dashed', borderColor: palette.controlBorder },
   label: { flexShrink: 1 },
 }));

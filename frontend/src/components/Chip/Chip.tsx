@@ -15,6 +15,8 @@ interface ChipProps {
   icon?: LucideIcon;
   tone?: Tone;
   isSelected?: boolean;
+  /** A dashed outline, for a value that is offered but not applied. */
+  isSuggestion?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -25,6 +27,7 @@ export function Chip({
   icon: Icon,
   tone,
   isSelected,
+  isSuggestion,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const palette = usePalette();
@@ -32,7 +35,7 @@ export function Chip({
   const colors = isSelected
     ? { background: palette.action, text: palette.onAction }
     : tone && palette.tones[tone];
-  const textColor = colors?.text ?? palette.text;
+  const textColor = colors?.text ?? (isSuggestion ? palette.action : palette.text);
   return (
     <TouchTarget
       aria-label={accessibilityLabel}
@@ -43,6 +46,7 @@ export function Chip({
       <View
         style={[
           styles.chip,
+          isSuggestion && styles.suggestion,
           colors && { backgroundColor: colors.background, borderColor: colors.background },
         ]}
       >

@@ -7,6 +7,7 @@ import { startWorker } from './worker';
 
 /** Below the 30 s after which Kubernetes and most hosts send SIGKILL. */
 const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+const IDLE_CONNECTION_POLL_MS = 100;
 
 /** Node would print the error's message, which can hold user content. The logger omits it. */
 function logProcessErrors(log: FastifyBaseLogger): void {
@@ -37,6 +38,8 @@ async function shutDownServer(app: FastifyInstance, worker: Runner): Promise<voi
   }, SHUTDOWN_TIMEOUT_MS);
   // The worker stops first, because closing the app ends the pool that they share.
   await worker.stop();
+  // Node keeps a keep-alive connection open if its request ends after the server starts to close.
+  setInterval(() => app.server.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
   await app.close();
   process.exit(0);
 }

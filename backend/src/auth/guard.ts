@@ -1,16 +1,21 @@
+import { AGENT_SECRET_PREFIX, type AgentScope } from '@duebell/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 
+import { authenticateAgent, type Agent } from '../agentTokens/authentication';
 import type { ServiceContext } from '../context';
-import { UnauthorizedError } from '../errors';
+import { ForbiddenError, UnauthorizedError } from '../errors';
 import { authenticateSession, type Session } from './sessions';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
     /** Who may call the route. Without it, the route requires a session. */
-    access?: 'public';
+    access?: 'public' | 'agent';
+    /** Opens a session route to the agent tokens that have this scope. */
+    agentScope?: AgentScope;
   }
   interface FastifyRequest {
     session: Session | null;
+    agent: Agent | null;
   }
 }
 
@@ -22,12 +27,33 @@ function readBearerToken(request: FastifyRequest): string {
   return token;
 }
 
+function authorizeAgent({ scopes }: Agent, requiredScope: AgentScope | undefined): void {
+  if (requiredScope === undefined) {
+    throw new ForbiddenError('session_required', 'an agent token reaches only /tasks and /mcp');
+  }
+  if (!scopes.includes(requiredScope)) {
+    const message = `scope ${requiredScope} is required, and the token has ${scopes.join(', ')}`;
+    throw new ForbiddenError('scope_missing', message);
+  }
+}
+
 /** Authenticates every request before its body is read. */
 export function addAuthenticationHook(app: FastifyInstance, context: ServiceContext): void {
   app.decorateRequest('session', null);
+  app.decorateRequest('agent', null);
   app.addHook('preParsing', async request => {
-    if (!request.is404 && request.routeOptions.config.access !== 'public') {
-      request.session = await authenticateSession(context, readBearerToken(request));
+    const { access, agentScope } = request.routeOptions.config;
+    if (request.is404 || access === 'public') {
+      return;
+    }
+    const token = readBearerToken(request);
+    if (access === 'agent') {
+      request.agent = await authenticateAgent(context, token);
+    } else if (token.startsWith(AGENT_SECRET_PREFIX)) {
+      request.agent = await authenticateAgent(context, token);
+      authorizeAgent(request.agent, agentScope);
+    } else {
+      request.session = await authenticateSession(context, token);
     }
   });
 }
@@ -37,4 +63,11 @@ export function getSession(request: FastifyRequest): Session {
     throw new Error(`route ${request.routeOptions.url} does not require a session`);
   }
   return request.session;
+}
+
+export function getAgent(request: FastifyRequest): Agent {
+  if (request.agent === null) {
+    throw new Error(`route ${request.routeOptions.url} does not require an agent token`);
+  }
+  return request.agent;
 }

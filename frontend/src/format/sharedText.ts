@@ -67,14 +67,14 @@ export function formatDueText(dueAt: string | null, clock: ClockReading): string
   return getDayOffset(dueAt, clock) === 0 ? `today ${timeText}` : timeText;
 }
 
-/** Returns who did what, as `userId` reads it: "Alex finished" or "You asked Noor to do". */
-export function formatEventAction(event: SpaceEvent, userId: string | null): string {
+/** Returns who did what, as `userId` reads it: "Alex finished “Bins”". */
+export function formatEventText(event: SpaceEvent, userId: string | null): string {
   const actorName = event.actorId === userId ? 'You' : formatMemberName(event.actorName);
   if (event.type !== 'assigned') {
-    return `${actorName} ${VERB_BY_EVENT_TYPE[event.type]}`;
+    return `${actorName} ${VERB_BY_EVENT_TYPE[event.type]} “${event.title}”`;
   }
   const assigneeName = event.assigneeId === userId ? 'you' : formatMemberName(event.assigneeName);
-  return `${actorName} asked ${assigneeName} to do`;
+  return `${actorName} asked ${assigneeName}: “${event.title}”`;
 }
 
 /** Returns "Now", "5 min", "3 h", "Tue" or "12 Jan". */

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText/AppText';
-import { formatEventAction, formatEventAge } from '../../../../format/sharedText';
+import { formatEventAge, formatEventText } from '../../../../format/sharedText';
 import { usePalette } from '../../../../hooks/usePalette';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../../../hooks/useThemedStyles';
@@ -43,7 +43,7 @@ export function EventRow({ event }: { event: SpaceEvent }): ReactElement {
     <View accessible style={styles.event}>
       <Icon size={20} color={iconColor} />
       <AppText numberOfLines={MAX_TEXT_LINE_COUNT} style={styles.eventText}>
-        {`${formatEventAction(event, userId)} “${event.title}”`}
+        {formatEventText(event, userId)}
       </AppText>
       <AppText variant="detail" isMuted>
         {ageText}

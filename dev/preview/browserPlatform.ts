@@ -8,9 +8,11 @@ import type { Keychain } from '../../frontend/src/platform/keychain';
 import type { PlatformServices } from '../../frontend/src/platform/platformServices';
 import type { ShareSheet } from '../../frontend/src/platform/shareSheet';
 import { storageAdapter } from '../../frontend/src/platform/storage';
+import { createFakeAlertPlatform } from '../fakeAlertPlatform';
 import { FakeBiometrics } from '../FakeBiometrics';
 import { testLogin } from '../testLogin';
 import { browserDateTimePicker } from './browserDateTimePicker';
+import { previewOs, previewPermissionStatuses } from './previewOptions';
 
 const clock: DeviceClock = {
   getNow: () => new Date(),
@@ -48,10 +50,12 @@ const shareSheet: ShareSheet = {
   },
 };
 
+const device = { os: previewOs, appLifecycle: appLifecycleAdapter, clock };
+
 export const browserPlatform = {
-  os: 'android',
+  ...device,
+  ...createFakeAlertPlatform(device, previewPermissionStatuses),
   apiUrl: import.meta.env.API_URL,
-  appLifecycle: appLifecycleAdapter,
   appearance: {
     setColorScheme: colorScheme => {
       document.documentElement.style.colorScheme =
@@ -60,7 +64,6 @@ export const browserPlatform = {
   },
   biometrics: new FakeBiometrics(),
   clipboard: clipboardAdapter,
-  clock,
   connectivity,
   crashReporter: { captureException: console.error, setUser: () => undefined },
   dateTimePicker: browserDateTimePicker,

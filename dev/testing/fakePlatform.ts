@@ -1,9 +1,11 @@
+import { createFakeAlertPlatform } from '../fakeAlertPlatform';
 import { FakeAppLifecycle } from '../FakeAppLifecycle';
 import { FakeBiometrics } from '../FakeBiometrics';
 import { FakeClock } from '../FakeClock';
 import { FakeConnectivity } from '../FakeConnectivity';
 import { FakeDateTimePicker } from '../FakeDateTimePicker';
 import { FakeKeychain } from '../FakeKeychain';
+import type { FakePermissionStatuses } from '../FakePermissions';
 import { FakeStorage } from '../FakeStorage';
 
 export interface FakePlatformOptions {
@@ -11,23 +13,31 @@ export interface FakePlatformOptions {
   apiUrl: string;
   now: string;
   timezone: string;
+  /** A permission that is not named is granted. */
+  permissionStatuses?: Partial<FakePermissionStatuses>;
 }
 
 /** Returns the state of a phone that outlives the app's process. */
-export function createFakePlatform({ os, apiUrl, now, timezone }: FakePlatformOptions) {
+export function createFakePlatform({
+  os,
+  apiUrl,
+  now,
+  timezone,
+  permissionStatuses,
+}: FakePlatformOptions) {
   const copiedTexts: string[] = [];
   const sharedTexts: string[] = [];
   const reportedErrors: unknown[] = [];
   const reportedUsers: unknown[] = [];
   const sharedFiles: { baseName: string; json: string }[] = [];
+  const device = { os, appLifecycle: new FakeAppLifecycle(), clock: new FakeClock(now, timezone) };
   return {
-    os,
+    ...device,
+    ...createFakeAlertPlatform(device, permissionStatuses),
     apiUrl,
-    appLifecycle: new FakeAppLifecycle(),
     appearance: { setColorScheme: () => undefined },
     biometrics: new FakeBiometrics(),
     clipboard: { copiedTexts, setString: (text: string) => copiedTexts.push(text) },
-    clock: new FakeClock(now, timezone),
     connectivity: new FakeConnectivity(),
     crashReporter: {
       reportedErrors,

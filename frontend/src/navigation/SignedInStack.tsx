@@ -6,7 +6,6 @@ import { AgentAccessScreen } from '../screens/AgentAccess/AgentAccessScreen';
 import { AssignTaskScreen } from '../screens/AssignTask/AssignTaskScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
-import { PermissionsScreen } from '../screens/Permissions/PermissionsScreen';
 import { SearchScreen } from '../screens/Search/SearchScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { SpaceScreen } from '../screens/Space/SpaceScreen';
@@ -19,7 +18,6 @@ export function SignedInStack(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />
-      <Stack.Screen name="Permissions" component={PermissionsScreen} />
       <Stack.Screen name="Search" component={SearchScreen} />
       <Stack.Screen name="TaskDetail" component={TaskDetailScreen} />
       <Stack.Screen name="Space" component={SpaceScreen} />

@@ -2,7 +2,6 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type SignedInRoutes = {
   Home: { tab?: 'tasks' | 'shared' } | undefined;
-  Permissions: undefined;
   Search: undefined;
   TaskDetail: { taskId: string; seriesId: string };
   Space: { spaceId: string };

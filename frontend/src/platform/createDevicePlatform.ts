@@ -1,7 +1,10 @@
 import { Platform } from 'react-native';
 
+import { alarmAdapter } from './alarm';
+import { alarmSoundAdapter } from './alarmSound';
 import { appearanceAdapter } from './appearance';
 import { appLifecycleAdapter } from './appLifecycle';
+import { backgroundFetchAdapter } from './backgroundFetch';
 import { biometricsAdapter } from './biometrics';
 import { clipboardAdapter } from './clipboard';
 import { clockAdapter } from './clock';
@@ -9,6 +12,7 @@ import { createConnectivityAdapter } from './connectivity';
 import { crashReporterAdapter } from './crashReporter';
 import { dateTimePickerAdapter } from './dateTimePicker';
 import { keychainAdapter } from './keychain';
+import { notificationsAdapter } from './notifications';
 import type { PlatformServices } from './platformServices';
 import { shareSheetAdapter } from './shareSheet';
 import type { PlatformSignIn } from './signIn';
@@ -19,8 +23,11 @@ export function createDevicePlatform(apiUrl: string, signIn: PlatformSignIn): Pl
   return {
     os: Platform.OS === 'ios' ? 'ios' : 'android',
     apiUrl,
+    alarm: alarmAdapter,
+    alarmSound: alarmSoundAdapter,
     appLifecycle: appLifecycleAdapter,
     appearance: appearanceAdapter,
+    backgroundFetch: backgroundFetchAdapter,
     biometrics: biometricsAdapter,
     clipboard: clipboardAdapter,
     clock: clockAdapter,
@@ -28,6 +35,7 @@ export function createDevicePlatform(apiUrl: string, signIn: PlatformSignIn): Pl
     crashReporter: crashReporterAdapter,
     dateTimePicker: dateTimePickerAdapter,
     keychain: keychainAdapter,
+    notifications: notificationsAdapter,
     shareSheet: shareSheetAdapter,
     signIn,
     storage: storageAdapter,

@@ -2,8 +2,10 @@ import { combineSlices, configureStore, type EnhancedStore } from '@reduxjs/tool
 
 import { accountDeletionSlice } from './slices/accountDeletionSlice';
 import { accountSlice } from './slices/accountSlice';
+import { alertsSlice } from './slices/alertsSlice';
 import { clockSlice } from './slices/clockSlice';
 import { connectionSlice } from './slices/connectionSlice';
+import { permissionsSlice } from './slices/permissionsSlice';
 import { sharedSlice } from './slices/sharedSlice';
 import { taskQueueSlice } from './slices/taskQueueSlice';
 
@@ -11,6 +13,8 @@ const rootReducer = combineSlices(
   accountSlice,
   clockSlice,
   connectionSlice,
+  alertsSlice,
+  permissionsSlice,
   accountDeletionSlice,
   sharedSlice,
   taskQueueSlice,

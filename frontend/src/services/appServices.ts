@@ -1,6 +1,7 @@
 import type { PlatformServices } from '../platform/platformServices';
 import { createAppStore } from '../redux/store';
 import { createAgentTokenClient, type AgentTokenClient } from './agentTokens/agentTokenClient';
+import { createAlertManager, type AlertManager } from './alerts/alertManager';
 import { createMutex } from './concurrency';
 import { createRealtimeClient, type RealtimeClient } from './realtime/realtimeClient';
 import type { ServiceContext } from './serviceContext';
@@ -17,6 +18,7 @@ export interface AppServices extends ServiceContext {
   settingsEditor: SettingsEditor;
   synchronizer: Synchronizer;
   realtime: RealtimeClient;
+  alerts: AlertManager;
   spaces: SpaceClient;
   agentTokens: AgentTokenClient;
 }
@@ -29,14 +31,16 @@ export function createAppServices(platform: PlatformServices): AppServices {
     reportError: error => platform.crashReporter.captureException(error),
   };
   const session = createSessionManager(context);
+  const taskEditor = createTaskEditor(context);
   const synchronizer = createSynchronizer(context, session.http);
   return {
     ...context,
     session,
-    taskEditor: createTaskEditor(context),
+    taskEditor,
     settingsEditor: createSettingsEditor(context),
     synchronizer,
     realtime: createRealtimeClient(context, session.getSessionToken),
+    alerts: createAlertManager(context, taskEditor),
     spaces: createSpaceClient(context, session.http, synchronizer),
     agentTokens: createAgentTokenClient(context, session.http),
   };

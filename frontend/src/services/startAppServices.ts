@@ -1,3 +1,4 @@
+import { startAlerts } from './alerts/startAlerts';
 import type { AppServices } from './appServices';
 import { refreshClock, startClockTicker } from './clock/clockTicker';
 import { watchCrashReportUser } from './session/watchCrashReportUser';
@@ -10,6 +11,7 @@ export function startAppServices(services: AppServices): () => void {
     startClockTicker(services),
     services.platform.appLifecycle.addListener(() => refreshClock(services)),
     watchCrashReportUser(services),
+    ...startAlerts(services),
     ...startSync(services),
     ...startSpaces(services),
   ];

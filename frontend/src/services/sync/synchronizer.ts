@@ -8,6 +8,7 @@ import {
 } from '../../redux/selectors/accountSelectors';
 import { syncFailed } from '../../redux/slices/connectionSlice';
 import { coalesceRuns } from '../concurrency';
+import { readPushCursor, registerPushToken, showPushes } from '../push/pushReceiver';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 import { buildSyncRequest, postSyncRequest } from './syncRequests';
@@ -53,8 +54,15 @@ export function createSynchronizer(context: ServiceContext, http: AxiosInstance)
     }
 
     try {
-      const response = await postSyncRequest(http, request);
-      await writeIfCurrent(() => applySyncResponse(context, request, response));
+      const pushCursor = await readPushCursor(context);
+      const response = await postSyncRequest(http, { ...request, pushCursor });
+      await writeIfCurrent(async () => {
+        await applySyncResponse(context, request, response);
+        await showPushes(context, response).catch(context.reportError);
+      });
+      if (!response.hasPushToken) {
+        await registerPushToken(http);
+      }
     } catch (error) {
       if (error instanceof ServiceError && error.code === 'invalid_request') {
         await writeIfCurrent(() => discardInvalidEdit(context, request, error));

@@ -8,6 +8,7 @@ import { useServices } from '../../../../hooks/useServices';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../../../hooks/useThemedStyles';
 import { selectHomeSections } from '../../../../redux/selectors/homeSelectors';
+import { AlertPermissionBanner } from '../AlertPermissionBanner/AlertPermissionBanner';
 import { EmptyListState } from './EmptyListState';
 import { buildStyles } from './MyTasksTab.styles';
 import { RejectedEditsBanner } from './RejectedEditsBanner';
@@ -16,6 +17,7 @@ function Banners(): ReactElement {
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.banners}>
+      <AlertPermissionBanner />
       <RejectedEditsBanner />
     </View>
   );

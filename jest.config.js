@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 const BABEL_CONFIG_FILE = fileURLToPath(new URL('frontend/babel.config.js', import.meta.url));
 const UNTRANSPILED_PACKAGES = [
   '@?react-native[^/]*',
+  '@invertase',
   '@react-navigation',
   '@reduxjs',
   '@shopify',

@@ -38,6 +38,11 @@ textarea {
   scrollbar-width: none;
 }
 
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
 /* In a wide window the body is the phone, so that modals, which attach to it, stay inside it. */
 @media (min-width: 820px) {
   html {

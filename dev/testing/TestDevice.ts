@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { selectCurrentTasks } from '../../frontend/src/redux/selectors/taskSelectors';
+import { registerHeadlessHandlers } from '../../frontend/src/services/alerts/headlessHandlers';
 import { createAppServices, type AppServices } from '../../frontend/src/services/appServices';
 import { refreshClock } from '../../frontend/src/services/clock/clockTicker';
 import { startAppServices } from '../../frontend/src/services/startAppServices';
@@ -45,17 +46,26 @@ export class TestDevice {
     const { signal } = this.process;
     this.services = createAppServices({
       ...this.platform,
+      alarm: bindToProcess(this.platform.alarm, signal),
+      notifications: bindToProcess(this.platform.notifications, signal),
       storage: bindToProcess(this.platform.storage, signal),
     });
     this.services.session.http.defaults.signal = signal;
     signal.addEventListener('abort', startAppServices(this.services));
+    registerHeadlessHandlers(this.services);
     runningDevices.add(this);
     await this.services.session.loadLocalData();
   }
 
   killApp() {
     this.process.abort();
+    this.listHeadlessTasks().forEach(task => task.endProcess());
     runningDevices.delete(this);
+  }
+
+  listHeadlessTasks() {
+    const { notifications, alarm, backgroundFetch } = this.platform;
+    return [notifications.headlessTask, alarm.headlessTask, backgroundFetch.headlessTask];
   }
 
   async restartApp() {

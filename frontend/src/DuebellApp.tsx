@@ -2,14 +2,18 @@ import type { ReactElement } from 'react';
 
 import { ToastHost } from './components/ToastHost/ToastHost';
 import { RootProviders } from './context/RootProviders';
+import { useAlertStartUp } from './hooks/useAlertStartUp';
 import { SessionNavigation } from './navigation/SessionNavigation';
+import { AlarmOverlay } from './screens/Alarm/AlarmOverlay';
 import type { AppServices } from './services/appServices';
 
 export function DuebellApp({ services }: { services: AppServices }): ReactElement {
+  useAlertStartUp(services);
   return (
     <RootProviders services={services}>
       <SessionNavigation />
       <ToastHost />
+      <AlarmOverlay />
     </RootProviders>
   );
 }

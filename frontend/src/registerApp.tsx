@@ -1,7 +1,9 @@
 import { AppRegistry } from 'react-native';
 
 import { DuebellApp } from './DuebellApp';
+import { LockScreenAlarmApp } from './LockScreenAlarmApp';
 import type { PlatformServices } from './platform/platformServices';
+import { registerHeadlessHandlers } from './services/alerts/headlessHandlers';
 import { createAppServices } from './services/appServices';
 import { startAppServices } from './services/startAppServices';
 
@@ -9,5 +11,9 @@ import { startAppServices } from './services/startAppServices';
 export function registerApp(platform: PlatformServices): void {
   const services = createAppServices(platform);
   startAppServices(services);
+  registerHeadlessHandlers(services);
   AppRegistry.registerComponent('Duebell', () => () => <DuebellApp services={services} />);
+  AppRegistry.registerComponent('DuebellAlarm', () => () => (
+    <LockScreenAlarmApp services={services} />
+  ));
 }

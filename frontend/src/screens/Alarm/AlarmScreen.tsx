@@ -1,0 +1,106 @@
+import { toTimestamp } from '@duebell/core';
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement } from 'react';
+import { ScrollView, StatusBar, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '../../components/AppText/AppText';
+import { ALARM_COLORS } from '../../constants/alarmColors';
+import { formatDayAndTime, formatTime, getDayOffset } from '../../format/dateTimeText';
+import { useAsyncAction } from '../../hooks/useAsyncAction';
+import { useClock } from '../../hooks/useClock';
+import { useServices } from '../../hooks/useServices';
+import type { RingingAlarm } from '../../redux/slices/alertsSlice';
+import type { ClockReading } from '../../redux/slices/clockSlice';
+import type { AlertButton } from '../../services/alerts/alertActions';
+import { formatOverdueText } from '../../services/alerts/alertText';
+import { TRIAL_TASK_ID } from '../../services/alerts/trialAlarm';
+import { styles } from './AlarmScreen.styles';
+import { AlarmButton } from './components/AlarmButton';
+import { PulsingAlarmIcon } from './components/PulsingAlarmIcon';
+
+const MAX_DISPLAY_TITLE_LENGTH = 30;
+
+function formatAlarmTexts(
+  alarm: RingingAlarm,
+  clock: ClockReading,
+): { status: string; detail: string } {
+  if (alarm.taskId === TRIAL_TASK_ID) {
+    return { status: 'This is how it rings', detail: 'Any button stops it.' };
+  }
+  const dueAt = toTimestamp(alarm.dueAtMs);
+  // The store's clock can be up to a minute old when the alarm fires.
+  const nowMs = Math.max(clock.nowMs, alarm.fireAtMs);
+  return {
+    status: formatOverdueText(nowMs - alarm.dueAtMs),
+    detail:
+      getDayOffset(dueAt, clock) === 0
+        ? `Due at ${formatTime(dueAt, clock)}`
+        : `Due: ${formatDayAndTime(dueAt, clock)}`,
+  };
+}
+
+export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
+  const { alerts, platform, reportError } = useServices();
+  const insets = useSafeAreaInsets();
+  const { status, detail } = formatAlarmTexts(alarm, useClock());
+  const { errorText, runAction } = useAsyncAction();
+
+  function answerAlarm(button: AlertButton): void {
+    runAction(async () => {
+      // Android's lock-screen activity ends with the alarm, so it has to ask for the unlock first.
+      if (button === 'open') {
+        await platform.alarm.openApp().catch(reportError);
+      }
+      await alerts.answerAlert(alarm, button);
+    });
+  }
+
+  return (
+    <View
+      role="alertdialog"
+      aria-label="Alarm"
+      style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
+      <StatusBar barStyle="light-content" />
+      <ScrollView contentContainerStyle={styles.summary} alwaysBounceVertical={false}>
+        <PulsingAlarmIcon />
+        <AppText
+          role="heading"
+          variant={alarm.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+          color={ALARM_COLORS.text}
+          style={styles.text}
+        >
+          {alarm.title}
+        </AppText>
+        <AppText variant="heading" color={ALARM_COLORS.mutedText} style={styles.text}>
+          {status}
+        </AppText>
+        <AppText color={ALARM_COLORS.mutedText} style={styles.text}>
+          {detail}
+        </AppText>
+      </ScrollView>
+      <View style={styles.buttons}>
+        {errorText !== null && (
+          <AppText
+            role="alert"
+            aria-live="polite"
+            variant="label"
+            color={ALARM_COLORS.text}
+            style={styles.text}
+          >
+            {errorText}
+          </AppText>
+        )}
+        <AlarmButton
+          label="Done"
+          variant="filled"
+          icon={Check}
+          onPress={() => answerAlarm('done')}
+        />
+        <AlarmButton label="Snooze 10 min" variant="tinted" onPress={() => answerAlarm('snooze')} />
+        <AlarmButton label="Open" variant="plain" onPress={() => answerAlarm('open')} />
+      </View>
+    </View>
+  );
+}

@@ -16,6 +16,7 @@ import { RecurrenceFields } from './RecurrenceFields';
 import { listRecurrencePresets, matchesPreset } from './recurrencePresets';
 
 const PREVIEW_DATE_COUNT = 4;
+const NO_BREAK_SPACE = '\u00A0';
 
 /** "Tue 12 Jan at 20:00, Tue 19 Jan, Tue 26 Jan, Tue 2 Feb and so on." */
 function formatNextDates(schedule: Schedule, clock: ClockReading): string {
@@ -28,7 +29,7 @@ function formatNextDates(schedule: Schedule, clock: ClockReading): string {
         : formatDay(timestamp, clock),
     );
   const ending = timestamps.length > PREVIEW_DATE_COUNT ? ' and so on.' : ', then it ends.';
-  return days.join(', ') + ending;
+  return days.map(day => day.replace(/ /g, NO_BREAK_SPACE)).join(', ') + ending;
 }
 
 interface RepeatSheetProps {

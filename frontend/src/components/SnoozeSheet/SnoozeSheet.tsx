@@ -1,6 +1,7 @@
 import { getNextSchedule, HOUR_MS, MINUTE_MS, toTimestamp, type Task } from '@duebell/core';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Clock from 'lucide-react-native/icons/clock';
+import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
 import { useState, type ReactElement } from 'react';
@@ -109,6 +110,12 @@ export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
           onPress={() => setIsCustom(true)}
         />
       </View>
+      {task.dueAt !== null && Date.parse(task.dueAt) > clock.nowMs && (
+        <InlineNote
+          icon={Info}
+          text={`Snoozing doesn't move the due time (${formatShortTime(task.dueAt, clock)}).`}
+        />
+      )}
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import { useAutosavedForm } from '../hooks/useAutosavedForm';
 import { useClosingActions } from '../hooks/useClosingActions';
 import { ActiveOccurrenceBanner } from './ActiveOccurrenceBanner';
 import { DeleteButton } from './DeleteButton';
+import { OriginNote } from './OriginNote';
 import { SeriesHistoryGroup } from './SeriesHistoryGroup';
 import { StatusBanner } from './StatusBanner';
 import { StatusButtons } from './StatusButtons';
@@ -66,6 +67,7 @@ export function OccurrenceEditor({ task, occurrences }: OccurrenceEditorProps): 
         task={isProjected && activeTask ? activeTask : task}
         occurrences={occurrences}
       />
+      <OriginNote task={task} />
       <UnsavedEditsGuard editor={editor} />
     </ScreenFrame>
   );

@@ -59,7 +59,7 @@ export function SeriesHistoryGroup({
     .filter(({ occurrenceIndex }) => occurrenceIndex < task.occurrenceIndex)
     .sort((a, b) => b.occurrenceIndex - a.occurrenceIndex);
   const history = useSeriesHistory(task, deviceEntries);
-  if (task.occurrenceIndex === 0) {
+  if (history.entries.length === 0 && !history.hasMore) {
     return null;
   }
 

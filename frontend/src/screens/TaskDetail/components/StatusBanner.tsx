@@ -1,4 +1,4 @@
-import { MINUTE_MS, normalizeSchedule, type Task } from '@duebell/core';
+import { getMissedDeadlineMs, MINUTE_MS, normalizeSchedule, type Task } from '@duebell/core';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -45,14 +45,22 @@ function MissedBanner({ task }: { task: Task }): ReactElement {
 /** Renders nothing for an open task that is not yet overdue. */
 export function StatusBanner({ task }: { task: Task }): ReactElement | null {
   const clock = useClock();
-  const { snoozeTask } = useTaskActions();
+  const { reopenTask, snoozeTask } = useTaskActions();
   const { dueAt, completedAt, snoozeUntil } = task;
   if (completedAt !== null) {
     const message = `Done: ${formatDayAndTime(completedAt, clock)}.`;
     return <NoticeBanner icon={CircleCheck} tone="success" message={message} />;
   }
   if (isSkipped(task)) {
-    return <NoticeBanner icon={SkipForward} tone="neutral" message="You skipped this one." />;
+    const reopenAction = { label: 'Reopen', onPress: () => reopenTask(task) };
+    return (
+      <NoticeBanner
+        icon={SkipForward}
+        tone="neutral"
+        message="You skipped this one."
+        action={getMissedDeadlineMs(task) > clock.nowMs ? reopenAction : undefined}
+      />
+    );
   }
   if (task.status === 'missed') {
     return <MissedBanner task={task} />;

@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '../../../../components/AppText/AppText';
 import { AppTextInput } from '../../../../components/AppTextInput/AppTextInput';

@@ -5,11 +5,11 @@ export const buildStyles = defineStyles(palette => ({
   inputRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+
     paddingLeft: 16,
     paddingRight: 6,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 56 },
+  input: { flex: 1, minWidth: 0, minHeight: 56, marginRight: 10 },
   preview: {
     gap: 12,
     marginHorizontal: 16,

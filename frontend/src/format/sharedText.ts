@@ -11,7 +11,8 @@ import type { ClockReading } from '../redux/slices/clockSlice';
 import { formatDuration, formatLocalDate, getDayOffset } from './dateTimeText';
 import { formatShortTime } from './shortTimeText';
 
-const UNNAMED_MEMBER_TEXT = 'Someone';
+export const UNNAMED_MEMBER_TEXT = 'Someone';
+const MAX_NAME_LENGTH = 24;
 const INVITE_CODE_GROUP_LENGTH = 4;
 const MAX_LISTED_NAME_COUNT = 3;
 /** Beyond this age a weekday name alone is ambiguous. */
@@ -24,8 +25,13 @@ const VERB_BY_EVENT_TYPE: Record<Exclude<SpaceEvent['type'], 'assigned'>, string
   missed: 'missed',
 };
 
+/** Truncates a long name, so that the rest of its sentence stays visible. */
 export function formatMemberName(displayName: string | null): string {
-  return displayName ?? UNNAMED_MEMBER_TEXT;
+  const name = displayName ?? UNNAMED_MEMBER_TEXT;
+  const codePoints = Array.from(name);
+  return codePoints.length > MAX_NAME_LENGTH
+    ? `${codePoints.slice(0, MAX_NAME_LENGTH).join('').trimEnd()}…`
+    : name;
 }
 
 /** Returns "You, Alex and Noor" or "You, Alex and 4 others". */

@@ -11,6 +11,7 @@ import { TaskFormFields } from '../../../components/TaskForm/TaskFormFields';
 import { useTaskForm } from '../../../components/TaskForm/useTaskForm';
 import { showToast } from '../../../components/ToastHost/showToast';
 import { SPACE_ERROR_TEXTS } from '../../../constants/spaceErrorTexts';
+import { IsOwnTaskContext } from '../../../context/IsOwnTaskContext';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useServices } from '../../../hooks/useServices';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -87,7 +88,9 @@ export function AssignmentForm({ title, groups, sourceTaskId }: AssignmentFormPr
       {sourceTask && (
         <InlineNote icon={Info} text="It stays with you, and keeps alerting, until they accept." />
       )}
-      <TaskFormFields form={form} />
+      <IsOwnTaskContext value={false}>
+        <TaskFormFields form={form} />
+      </IsOwnTaskContext>
       <DiscardDialog hasUnsentInput={isDirty && !isSent} />
     </ScreenFrame>
   );

@@ -8,7 +8,7 @@ import { MemberAvatar } from '../../../components/MemberAvatar/MemberAvatar';
 import { RoundButton } from '../../../components/RoundButton/RoundButton';
 import { SummaryRow } from '../../../components/SummaryRow/SummaryRow';
 import { SPACE_ERROR_TEXTS } from '../../../constants/spaceErrorTexts';
-import { formatMemberName } from '../../../format/sharedText';
+import { formatMemberName, UNNAMED_MEMBER_TEXT } from '../../../format/sharedText';
 import { useServices } from '../../../hooks/useServices';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import { buildStyles } from './MemberList.styles';
@@ -21,7 +21,7 @@ export function MemberList({ space, userId }: { space: Space; userId: string }):
     <>
       <FieldGroup label={`Members · ${space.members.length} of ${MAX_MEMBER_COUNT}`}>
         {space.members.map(member => {
-          const name = formatMemberName(member.displayName);
+          const name = member.displayName ?? UNNAMED_MEMBER_TEXT;
           const isRemovable = space.ownerId === userId && member.id !== userId;
           return (
             <SummaryRow

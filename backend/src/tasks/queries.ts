@@ -57,6 +57,19 @@ export function listAffectedOccurrences(
   });
 }
 
+/** Returns the task `taskId` and the later occurrences of its series. */
+export function listOccurrencesFrom(
+  database: Database,
+  ownerId: string,
+  taskId: string,
+): Promise<Task[]> {
+  return prepareOccurrenceSelection(database).execute({
+    ownerId,
+    taskIds: [taskId],
+    seriesIds: [],
+  });
+}
+
 export function listActiveTasks(database: Database, ownerId: string): Promise<Task[]> {
   return database
     .select(TASK_COLUMNS)

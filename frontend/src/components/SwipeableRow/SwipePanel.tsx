@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
 import type { Tone } from '../../constants/palette';
@@ -35,10 +36,12 @@ export function SwipePanel({ action, side, translationX }: SwipePanelProps): Rea
       aria-hidden
       style={[styles.panel, styles[side], { backgroundColor: colors.background }, visibilityStyle]}
     >
-      <action.icon size={20} color={colors.text} />
-      <AppText variant="label" color={colors.text}>
-        {action.label}
-      </AppText>
+      <View style={styles.action}>
+        <action.icon size={20} color={colors.text} />
+        <AppText variant="detailStrong" color={colors.text}>
+          {action.label}
+        </AppText>
+      </View>
     </Animated.View>
   );
 }

@@ -4,13 +4,8 @@ import { defineStyles } from '../../hooks/useThemedStyles';
 export const buildStyles = defineStyles(() => ({
   // The default would clip the card's shadow.
   container: { overflow: 'visible' },
-  panel: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 8,
-    paddingHorizontal: 18,
-    borderRadius: CARD_RADIUS,
-  },
+  panel: { flex: 1, alignItems: 'center', paddingHorizontal: 16, borderRadius: CARD_RADIUS },
+  action: { alignItems: 'center' },
   left: { flexDirection: 'row' },
   right: { flexDirection: 'row-reverse' },
 }));

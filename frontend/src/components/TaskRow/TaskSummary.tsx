@@ -2,8 +2,8 @@ import type { Task } from '@duebell/core';
 import type { LucideIcon } from 'lucide-react-native';
 import Bot from 'lucide-react-native/icons/bot';
 import Repeat from 'lucide-react-native/icons/repeat';
-import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Fragment, type ReactElement } from 'react';
+import { Text, useWindowDimensions, View } from 'react-native';
 
 import { LEVEL_BADGES } from '../../constants/levels';
 import type { TaskRowText } from '../../format/taskRowText';
@@ -42,20 +42,32 @@ export function formatSummaryLabel(task: Task, text: TaskRowText): string {
   return parts.filter(Boolean).join(', ');
 }
 
-/** `icon`, or else a dot, separates `text` from the previous detail. */
-function Detail({ icon: Icon, text }: { icon?: LucideIcon; text: string }): ReactElement {
+/** "25 min late · nudge in 5 min · from Alex", as one text that wraps between words. */
+function TimeDetail({ text }: { text: TaskRowText }): ReactElement {
+  const palette = usePalette();
+  const suffixes = [text.alertText, text.assignerText].filter(suffix => suffix !== null);
+  return (
+    <AppText variant="detail" isMuted>
+      <AppText variant="detail" color={text.isLate ? palette.tones.danger.text : palette.mutedText}>
+        {text.timeText}
+      </AppText>
+      {suffixes.map(suffix => (
+        <Fragment key={suffix}>
+          {' · '}
+          <Text>{suffix}</Text>
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+function IconDetail({ icon: Icon, text }: { icon: LucideIcon; text: string }): ReactElement {
   const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.detail}>
-      {Icon ? (
-        <Icon size={14} color={palette.mutedText} />
-      ) : (
-        <AppText variant="detail" isMuted>
-          ·
-        </AppText>
-      )}
-      <AppText variant="detail" isMuted numberOfLines={2} style={styles.detailText}>
+      <Icon size={14} color={palette.mutedText} style={styles.detailIcon} />
+      <AppText variant="detail" isMuted numberOfLines={1} style={styles.detailText}>
         {text}
       </AppText>
     </View>
@@ -87,22 +99,15 @@ export function TaskSummary({ task, text, isChecked }: TaskSummaryProps): ReactE
         >
           {task.title}
         </AppText>
-        <View style={styles.details}>
-          <AppText
-            variant="detail"
-            color={text.isLate ? palette.tones.danger.text : palette.mutedText}
-          >
-            {text.timeText}
-          </AppText>
-          {text.alertText !== null && <Detail text={text.alertText} />}
-          {text.assignerText !== null && <Detail text={text.assignerText} />}
-          {text.recurrenceText !== null && <Detail icon={Repeat} text={text.recurrenceText} />}
-          {task.createdVia === 'agent' && <Detail icon={Bot} text={AGENT_TEXT} />}
-          {badge && !hasSideBadge && (
-            <View style={styles.inlineBadge}>
-              <StatusPill {...badge} />
-            </View>
-          )}
+        <View style={styles.detailLine}>
+          <View style={styles.details}>
+            <TimeDetail text={text} />
+            {text.recurrenceText !== null && (
+              <IconDetail icon={Repeat} text={text.recurrenceText} />
+            )}
+            {task.createdVia === 'agent' && <IconDetail icon={Bot} text={AGENT_TEXT} />}
+          </View>
+          {badge && !hasSideBadge && <StatusPill {...badge} />}
         </View>
       </View>
       {badge && hasSideBadge && <StatusPill {...badge} />}

@@ -10,7 +10,7 @@ export const buildStyles = defineStyles(palette => ({
   headerBehindQuickAdd: { paddingBottom: 14 + QUICK_ADD_OVERLAP },
   // The card takes its own height, and scrolls once that exceeds the space above the keyboard.
   quickAdd: { flexGrow: 0, flexShrink: 1, marginTop: -QUICK_ADD_OVERLAP },
-  quickAddContent: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  quickAddContent: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 10 },
   hidden: { display: 'none' },
   tabContent: { flex: 1 },
 }));

@@ -34,18 +34,15 @@ export async function saveTasks(
   await reportOutcomes(transaction, ownerId, changes);
 }
 
-/**
- * Applies `mutations` to the tasks of the locked `owner`. Returns one result per mutation, and the
- * affected occurrences in their new state.
- */
-export async function mutateTasks(
+/** `mutateTasks` for a caller that has already read `tasksBefore`, the affected occurrences. */
+export async function mutateLoadedTasks(
   transaction: Transaction,
   owner: UserRow,
+  tasksBefore: readonly Task[],
   mutations: readonly TaskMutation[],
   origin: TaskOrigin,
 ): Promise<{ tasks: Task[]; results: MutationResult[] }> {
-  const { database, now } = transaction;
-  const tasksBefore = await listAffectedOccurrences(database, owner.id, mutations);
+  const { now } = transaction;
   const outcome = applyTaskMutations(
     tasksBefore,
     mutations.map(mutation => ({
@@ -56,6 +53,20 @@ export async function mutateTasks(
   );
   await saveTasks(transaction, owner.id, tasksBefore, outcome.tasks);
   return outcome;
+}
+
+/**
+ * Applies `mutations` to the tasks of the locked `owner`. Returns one result per mutation, and the
+ * affected occurrences in their new state.
+ */
+export async function mutateTasks(
+  transaction: Transaction,
+  owner: UserRow,
+  mutations: readonly TaskMutation[],
+  origin: TaskOrigin,
+): Promise<{ tasks: Task[]; results: MutationResult[] }> {
+  const tasksBefore = await listAffectedOccurrences(transaction.database, owner.id, mutations);
+  return mutateLoadedTasks(transaction, owner, tasksBefore, mutations, origin);
 }
 
 /** Moves the floating tasks of the locked user `ownerId` to the same wall-clock time in `timezone`. */

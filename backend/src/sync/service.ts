@@ -74,6 +74,7 @@ export function syncDevice(
       const message = `cursor ${cursor} exceeds the latest version ${user.syncVersion}`;
       throw new ConflictError('cursor_unknown', message);
     }
+    // For the same reason `pushCursor` can be ahead, and would then hide new pushes.
     const knownPushCursor = Math.min(pushCursor, user.syncVersion);
     if (settings) {
       user = await updateSettings(transaction, user, settings);

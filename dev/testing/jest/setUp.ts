@@ -1,3 +1,4 @@
+import './disableAnimations';
 import 'react-native-gesture-handler/jestSetup';
 import '@shopify/flash-list/jestSetup';
 

@@ -1,45 +1,51 @@
-import { MATCHERS } from './matchers';
+import { findNextMatcher, listWordMatchers } from './matcherIndex';
 import type { Phrase, ReferenceTime } from './types';
-import type { Word } from './words';
+import { getWordAfter, getWordBefore, type Word } from './words';
 
 /** Replaces each claimed word. No pattern matches it, and `splitWords` never returns it. */
 const CLAIMED_WORD = ',';
 
-const COMPILED_MATCHERS = MATCHERS.map(matcher => ({
-  matcher,
-  regExp: new RegExp(` (?:${matcher.pattern})(?= )`, 'g'),
-}));
-
-function countSpaces(text: string): number {
-  return text.split(' ').length - 1;
+function countSpaces(text: string, endOffset: number): number {
+  let spaceCount = 0;
+  for (let offset = 0; offset < endOffset; offset += 1) {
+    spaceCount += text[offset] === ' ' ? 1 : 0;
+  }
+  return spaceCount;
 }
 
 /** Runs the matcher table over `words`. Returns phrases that do not overlap, in text order. */
-export function findPhrases(words: Word[], reference: ReferenceTime): Phrase[] {
+export function findPhrases(words: Word[], { nowMs, timezone, today }: ReferenceTime): Phrase[] {
   const phrases: Phrase[] = [];
-  const searchWords = words.map(word => word.text);
-  let searchText = ` ${searchWords.join(' ')} `;
+  let searchText = words.reduce((text, word) => `${text}${word.text} `, ' ');
+  const wordMatchers = words.map(word => listWordMatchers(word.text));
 
-  for (const { matcher, regExp } of COMPILED_MATCHERS) {
+  let current = findNextMatcher(wordMatchers, null);
+  while (current !== null) {
+    const { matcher, regExp } = current;
     regExp.lastIndex = 0;
     for (let match = regExp.exec(searchText); match !== null; match = regExp.exec(searchText)) {
-      const startIndex = countSpaces(searchText.slice(0, match.index));
-      const endIndex = startIndex + countSpaces(match[0]);
-      const previousWord = words[startIndex - 1];
+      const startIndex = countSpaces(searchText, match.index);
+      const endIndex = countSpaces(searchText, regExp.lastIndex);
       const interpretation = matcher.interpretMatch(match.groups ?? {}, {
-        previousWord: previousWord && !previousWord.isBeforePunctuation ? previousWord.text : '',
-        isAfterPhrase: searchWords[startIndex - 1] === CLAIMED_WORD,
-        ...reference,
+        nowMs,
+        timezone,
+        today,
+        previousWord: getWordBefore(words, { startIndex, endIndex }),
+        nextWord: getWordAfter(words, { startIndex, endIndex }),
+        isAfterPhrase: searchText.endsWith(CLAIMED_WORD, match.index),
       });
       if (interpretation !== null) {
         const { parts, requires, field = matcher.field, confidence = 'high' } = interpretation;
         phrases.push({ startIndex, endIndex, parts, requires, field, confidence });
-        searchWords.fill(CLAIMED_WORD, startIndex, endIndex);
-        searchText = ` ${searchWords.join(' ')} `;
+        wordMatchers.fill([], startIndex, endIndex);
+        const claimedWords = ` ${CLAIMED_WORD}`.repeat(endIndex - startIndex);
+        searchText =
+          searchText.slice(0, match.index) + claimedWords + searchText.slice(regExp.lastIndex);
       }
       // A rejected match can contain a valid one that starts at its second word.
       regExp.lastIndex = match.index + 1;
     }
+    current = findNextMatcher(wordMatchers, current);
   }
   return phrases.sort((a, b) => a.startIndex - b.startIndex);
 }

@@ -1,13 +1,14 @@
 import { DEFAULT_LEVEL, type Level, type Schedule } from '../schemas/task';
-import { getLocalDate } from '../time';
+import { toWallClockMs } from '../time';
 import { buildTitle } from './buildTitle';
+import { getDayStart } from './calendar';
 import { findPhrases } from './findPhrases';
 import { isRecurring } from './resolveRecurrence';
 import { createEmptySchedule, resolveSchedule } from './resolveSchedule';
 import { listDayMinutes, swapMeridiem } from './resolveTime';
 import { selectPhrases } from './selectPhrases';
 import type { Phrase, QuickAddField, ReferenceTime, ReminderParts } from './types';
-import { collapseSpaces, getOffsets, splitWords } from './words';
+import { collapseSpaces, getOffsets, mergeRanges, splitWords } from './words';
 
 export interface QuickAddOptions {
   now: Date;
@@ -67,7 +68,7 @@ export function parseQuickAdd(
   { now, timezone, ignoredFields = [] }: QuickAddOptions,
 ): QuickAddResult {
   const nowMs = now.getTime();
-  const reference = { nowMs, timezone, today: getLocalDate(nowMs, timezone) };
+  const reference = { nowMs, timezone, today: getDayStart(toWallClockMs(nowMs, timezone)) };
   const text = collapseSpaces(input);
   const words = text.length <= MAX_PARSED_LENGTH ? splitWords(text) : [];
   const selectedPhrases = selectPhrases(findPhrases(words, reference), words).filter(
@@ -75,15 +76,22 @@ export function parseQuickAdd(
   );
   const resolution = resolvePhrases(selectedPhrases, reference);
   const appliedPhrases = resolution.phrases.filter(phrase => phrase.parts !== null);
+  const unsupportedPhrases = resolution.phrases.filter(phrase => phrase.parts === null);
+  const { dueAt, localDueTime, tzMode, tz, rrule } =
+    resolution.schedule ?? createEmptySchedule(timezone);
 
   return {
+    dueAt,
+    localDueTime,
+    tzMode,
+    tz,
+    rrule,
     title: buildTitle(text, words, appliedPhrases),
     level: resolution.parts.level ?? DEFAULT_LEVEL,
     parsedFields: FIELDS.filter(field => appliedPhrases.some(phrase => phrase.field === field)),
     alternativeSchedule: resolveAlternative(resolution, reference),
-    unsupportedPhrases: resolution.phrases
-      .filter(phrase => phrase.parts === null)
-      .map(phrase => text.slice(...getOffsets(words, phrase))),
-    ...(resolution.schedule ?? createEmptySchedule(timezone)),
+    unsupportedPhrases: mergeRanges(unsupportedPhrases).map(range =>
+      text.slice(...getOffsets(words, range)),
+    ),
   };
 }

@@ -1,16 +1,28 @@
-import { createRecurrence, formatRecurrence, type Recurrence } from '../recurrence';
-import { rruleSchema } from '../schemas/primitives';
+import {
+  createRecurrence,
+  MAX_INTERVAL_BY_FREQUENCY,
+  MAX_RECURRENCE_COUNT,
+  type Recurrence,
+} from '../recurrence';
+import { isSupportedShape } from '../recurrence/supportedShapes';
 import type { ReminderParts } from './types';
 import { ALL_WEEKDAYS } from './vocabulary/weekdays';
+
+const MAX_WEEKDAY_ORDINAL = 5;
 
 export function isRecurring({ recurrence, weekdays }: ReminderParts): boolean {
   return recurrence !== undefined || weekdays !== undefined;
 }
 
 export function isValidRecurrence(recurrence: Recurrence): boolean {
-  // `formatRecurrence` omits a part whose value is 0.
-  const hasZeroPart = recurrence.interval === 0 || recurrence.count === 0;
-  return !hasZeroPart && rruleSchema.safeParse(formatRecurrence(recurrence)).success;
+  const { frequency, interval, count, weekdayOrdinals } = recurrence;
+  return (
+    interval >= 1 &&
+    interval <= MAX_INTERVAL_BY_FREQUENCY[frequency] &&
+    (count === null || (count >= 1 && count <= MAX_RECURRENCE_COUNT)) &&
+    weekdayOrdinals.every(ordinal => ordinal <= MAX_WEEKDAY_ORDINAL) &&
+    isSupportedShape(recurrence)
+  );
 }
 
 /** Returns null if `recurrence` cannot be limited to weekdays, or if no weekday remains. */

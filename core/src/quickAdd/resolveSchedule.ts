@@ -1,71 +1,61 @@
-import {
-  formatRecurrence,
-  getInitialSchedule,
-  getLocalDue,
-  hasDueTime,
-  parseRecurrence,
-  type Recurrence,
-} from '../recurrence';
+import { formatRecurrence, type Recurrence } from '../recurrence';
+import { anchorRecurrence, findFirstDate, findNextDate } from '../recurrence/ruleDates';
 import type { Schedule } from '../schemas/task';
+import { HOUR_MS, MINUTE_MS, toInstantMs, toTimestamp, toWallClockMs } from '../time';
 import {
-  addDays,
-  getLocalTime,
-  HOUR_MS,
-  MINUTE_MS,
-  toInstantMs,
-  toTimestamp,
-  toWallClockMs,
-} from '../time';
-import { addDuration, DAYS_PER_WEEK } from './calendar';
-import { isRecurring, isValidRecurrence, resolveRecurrence } from './resolveRecurrence';
-import { MINUTES_PER_DAY } from './resolveTime';
-import type { ReferenceTime, ReminderParts } from './types';
+  addDuration,
+  DAYS_PER_WEEK,
+  formatDate,
+  getDayStart,
+  MAX_DATE,
+  shiftDate,
+} from './calendar';
+import { isRecurring, resolveRecurrence } from './resolveRecurrence';
+import { formatLocalTime, MINUTES_PER_DAY } from './resolveTime';
+import type { DateMs, ReferenceTime, ReminderParts } from './types';
 
 export function createEmptySchedule(timezone: string): Schedule {
   return { dueAt: null, localDueTime: null, tzMode: 'floating', tz: timezone, rrule: null };
 }
 
-function createFloatingSchedule(wallClockMs: number, timezone: string): Schedule {
-  const dueAt = toTimestamp(toInstantMs(wallClockMs, timezone));
-  const localDueTime = toTimestamp(wallClockMs).slice(11, 16);
-  return { dueAt, localDueTime, tzMode: 'floating', tz: timezone, rrule: null };
+function createFloatingSchedule(wallClockMs: number, tz: string, rrule: string | null): Schedule {
+  const dueAt = toTimestamp(toInstantMs(wallClockMs, tz));
+  return { dueAt, localDueTime: formatLocalTime(wallClockMs), tzMode: 'floating', tz, rrule };
 }
 
-function createFixedSchedule(dueMs: number, timezone: string): Schedule {
-  const localDueTime = getLocalTime(dueMs, timezone);
-  return { dueAt: toTimestamp(dueMs), localDueTime, tzMode: 'fixed', tz: timezone, rrule: null };
+function createFixedSchedule(dueMs: number, tz: string): Schedule {
+  const localDueTime = formatLocalTime(toWallClockMs(dueMs, tz));
+  return { dueAt: toTimestamp(dueMs), localDueTime, tzMode: 'fixed', tz, rrule: null };
 }
 
-/** Returns the first combination of `dates` and `dayMinutes` that is in the future. */
-function findFutureSchedule(
-  dates: string[],
+/** Returns the `wallClockMs` of the first future combination of `dates` and `dayMinutes`. */
+function findFutureTime(
+  dates: DateMs[],
   dayMinutes: number[],
   { nowMs, timezone }: ReferenceTime,
-): Schedule | null {
+): number | null {
   for (const date of dates) {
     for (const dayMinute of dayMinutes) {
-      const wallClockMs = Date.parse(date) + dayMinute * MINUTE_MS;
+      const wallClockMs = date + dayMinute * MINUTE_MS;
       if (toInstantMs(wallClockMs, timezone) > nowMs) {
-        return createFloatingSchedule(wallClockMs, timezone);
+        return wallClockMs;
       }
     }
   }
   return null;
 }
 
-/** Returns the next time that the clock shows one of `dayMinutes`. */
-function findNextSchedule(dayMinutes: number[], reference: ReferenceTime): Schedule | null {
-  const minutesFromToday = [-1, 0, 1, 2].flatMap(dayOffset =>
-    dayMinutes.map(dayMinute => dayOffset * MINUTES_PER_DAY + dayMinute),
-  );
-  return findFutureSchedule([reference.today], minutesFromToday, reference);
+/** Returns the next `wallClockMs` at one of `dayMinutes`, which can belong to last night. */
+function findNextTime(dayMinutes: number[], reference: ReferenceTime): number | null {
+  const dates = [-1, 0, 1, 2].map(dayOffset => shiftDate(reference.today, dayOffset));
+  return findFutureTime(dates, dayMinutes, reference);
 }
 
-function findNextFullHour(reference: ReferenceTime): Schedule | null {
+function findNextFullHour(reference: ReferenceTime): number | null {
   const { nowMs, timezone, today } = reference;
-  const hour = Math.floor((toWallClockMs(nowMs, timezone) - Date.parse(today)) / HOUR_MS);
+  const hour = Math.floor((toWallClockMs(nowMs, timezone) - today) / HOUR_MS);
   // When DST ends, the first instance of the next hour can already be past.
-  return findFutureSchedule([today], [(hour + 1) * 60, (hour + 2) * 60], reference);
+  return findFutureTime([today], [(hour + 1) * 60, (hour + 2) * 60], reference);
 }
 
 function resolveOneOff(
@@ -77,52 +67,51 @@ function resolveOneOff(
   if (fixedDueMs !== undefined) {
     return createFixedSchedule(fixedDueMs, reference.timezone);
   }
-  if (dates === undefined) {
-    return clockTime || dayPeriod ? findNextSchedule(dayMinutes, reference) : null;
+  if (!dates && !clockTime && !dayPeriod) {
+    return null;
   }
-  return (
-    findFutureSchedule(dates, dayMinutes, reference) ??
-    (clockTime ? findNextSchedule(dayMinutes, reference) : findNextFullHour(reference))
-  );
+  const wallClockMs =
+    findFutureTime(dates ?? [], dayMinutes, reference) ??
+    (dates && !clockTime ? findNextFullHour(reference) : findNextTime(dayMinutes, reference));
+  return wallClockMs === null
+    ? null
+    : createFloatingSchedule(wallClockMs, reference.timezone, null);
 }
 
-/** Returns the time from which the first occurrence is searched. It can be in the past. */
+/** Returns the earliest `wallClockMs` for a series, or null if it counts from a past time today. */
 function findSeriesStart(
   rule: Recurrence,
-  dates: string[] | undefined,
+  dates: DateMs[] | undefined,
   dayMinute: number,
   reference: ReferenceTime,
-): Schedule | null {
-  const namedStart = findFutureSchedule(dates ?? [], [dayMinute], reference);
-  if (namedStart !== null) {
-    return namedStart;
-  }
+): number | null {
   // A plain "every week" or "every month" repeats on today's weekday or day of the month.
   const namesDays = rule.frequency === 'daily' || rule.weekdays.length + rule.monthDays.length > 0;
   return namesDays && dates === undefined
-    ? findNextSchedule([dayMinute], reference)
-    : createFloatingSchedule(
-        Date.parse(reference.today) + dayMinute * MINUTE_MS,
-        reference.timezone,
-      );
+    ? findNextTime([dayMinute], reference)
+    : findFutureTime(dates ?? [reference.today], [dayMinute], reference);
 }
 
-/** Adds the end date in `parts` to the rule. Returns null if it precedes the first occurrence. */
+/** Adds the end date in `parts` to `rule`. Returns null if it precedes `firstDate`. */
 function applySeriesEnd(
-  schedule: Schedule,
+  rule: Recurrence,
+  firstDate: DateMs,
   { untilDates, seriesDuration }: ReminderParts,
-): Schedule | null {
-  if (!(untilDates || seriesDuration) || !schedule.rrule || !hasDueTime(schedule)) {
-    return schedule;
+): Recurrence | null {
+  const lastDates =
+    untilDates ?? (seriesDuration && [shiftDate(addDuration(firstDate, seriesDuration), -1)]);
+  if (lastDates === undefined) {
+    return rule;
   }
-  const firstDate = getLocalDue(schedule).date;
-  const lastDates = seriesDuration ? [addDays(addDuration(firstDate, seriesDuration), -1)] : [];
-  const until = (untilDates ?? lastDates).find(date => date >= firstDate);
-  if (until === undefined) {
-    return null;
-  }
-  const rule = { ...parseRecurrence(schedule.rrule), until };
-  return isValidRecurrence(rule) ? { ...schedule, rrule: formatRecurrence(rule) } : null;
+  const lastDate = lastDates.find(date => date >= firstDate && date <= MAX_DATE);
+  return lastDate === undefined ? null : { ...rule, until: formatDate(lastDate) };
+}
+
+/** Moves the weekdays of "every Friday at midnight" to Saturday, on which it is due. */
+function shiftWeekdays(rule: Recurrence, dayMinute: number): Recurrence {
+  return rule.frequency === 'weekly' && dayMinute >= MINUTES_PER_DAY
+    ? { ...rule, weekdays: rule.weekdays.map(weekday => (weekday + 1) % DAYS_PER_WEEK) }
+    : rule;
 }
 
 function resolveSeries(
@@ -130,17 +119,23 @@ function resolveSeries(
   dayMinute: number,
   reference: ReferenceTime,
 ): Schedule | null {
-  const rule = resolveRecurrence(parts);
-  const start = rule && findSeriesStart(rule, parts.dates, dayMinute, reference);
-  if (rule === null || start === null) {
+  const typedRule = resolveRecurrence(parts);
+  if (typedRule === null) {
     return null;
   }
-  // "every Friday at midnight" is due on Saturdays.
-  const dayOffset = rule.frequency === 'weekly' && dayMinute >= MINUTES_PER_DAY ? 1 : 0;
-  const weekdays = rule.weekdays.map(weekday => (weekday + dayOffset) % DAYS_PER_WEEK);
-  const rrule = formatRecurrence({ ...rule, weekdays });
-  const earliestDue = new Date(reference.nowMs + 1);
-  return applySeriesEnd(getInitialSchedule({ ...start, rrule }, earliestDue), parts);
+  const futureStartMs = findSeriesStart(typedRule, parts.dates, dayMinute, reference);
+  const startMs = futureStartMs ?? reference.today + dayMinute * MINUTE_MS;
+  const startDate = formatDate(startMs);
+  const endlessRule = anchorRecurrence(shiftWeekdays(typedRule, dayMinute), startDate);
+  const findDate = futureStartMs === null ? findNextDate : findFirstDate;
+  const firstMatch = findDate(endlessRule, startDate);
+  if (firstMatch === null) {
+    return null;
+  }
+  const firstDate = Date.parse(firstMatch);
+  const rule = applySeriesEnd(endlessRule, firstDate, parts);
+  const wallClockMs = firstDate + startMs - getDayStart(startMs);
+  return rule && createFloatingSchedule(wallClockMs, reference.timezone, formatRecurrence(rule));
 }
 
 /**

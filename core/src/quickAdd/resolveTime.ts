@@ -18,6 +18,10 @@ const DEFAULT_HOUR_BY_PERIOD: Record<DayPeriod, number> = {
 const LAST_BARE_PM_HOUR = 7;
 const LAST_NIGHT_AM_HOUR = 4;
 
+function getDayMinute(wallClockMs: number): number {
+  return Math.floor((wallClockMs % DAY_MS) / MINUTE_MS);
+}
+
 function getHourInPeriod({ hour, isMeridiemMissing }: ClockTime, dayPeriod: DayPeriod): number {
   const amHour = isMeridiemMissing ? hour % 12 : hour;
   if (dayPeriod === 'night' && amHour <= LAST_NIGHT_AM_HOUR) {
@@ -54,9 +58,16 @@ export function listDayMinutes(parts: ReminderParts, { nowMs, timezone }: Refere
     return [DEFAULT_HOUR_BY_PERIOD[dayPeriod] * 60];
   }
   if (keepsCurrentTime && !isRecurring(parts)) {
-    return [Math.floor((toWallClockMs(nowMs, timezone) % DAY_MS) / MINUTE_MS)];
+    return [getDayMinute(toWallClockMs(nowMs, timezone))];
   }
   return [DEFAULT_HOUR * 60];
+}
+
+/** Returns "HH:mm". */
+export function formatLocalTime(wallClockMs: number): string {
+  const dayMinute = getDayMinute(wallClockMs);
+  const hour = Math.floor(dayMinute / 60);
+  return `${String(hour).padStart(2, '0')}:${String(dayMinute % 60).padStart(2, '0')}`;
 }
 
 /** Returns the `dayMinute` of `localTime` with AM and PM swapped. Noon becomes the next midnight. */

@@ -1,17 +1,14 @@
-/** Decides which phrases describe the schedule, and which only look like it. */
-import type { Confidence, Phrase, ReminderParts, WordRange } from './types';
 import {
-  CLAUSE_STARTERS,
-  COMPOUND_NOUNS,
-  DETERMINERS,
-  TITLE_MODIFIERS,
-} from './vocabulary/contextWords';
-import { isSymbol, type Word } from './words';
-
-/** Phrases with only symbols or punctuation between them, such as "Friday", "night" and "at 8". */
-interface PhraseGroup extends WordRange {
-  phrases: Phrase[];
-}
+  groupPhrases,
+  isAtClauseEnd,
+  isBeforeTitle,
+  isSchedulePhrase,
+  type PhraseGroup,
+} from './phraseContext';
+import { isRecurring } from './resolveRecurrence';
+import type { Confidence, Phrase, ReminderParts } from './types';
+import { CONJUNCTIONS } from './vocabulary/contextWords';
+import { getWordBefore, type Word } from './words';
 
 interface Candidate {
   phrase: Phrase;
@@ -21,92 +18,28 @@ interface Candidate {
 const SCORE_BY_CONFIDENCE: Record<Confidence, number> = { high: 2, medium: 1, low: 0 };
 const DELIMITED_GROUP_SCORE = 2;
 const ADJACENT_PHRASE_SCORE = 1;
-const CONJUNCTIONS = ['and', 'or', '&', '+'];
 
-function groupPhrases(phrases: Phrase[], words: Word[]): PhraseGroup[] {
-  const groups: PhraseGroup[] = [];
-  for (const phrase of phrases) {
-    const { startIndex, endIndex } = phrase;
-    const group = groups.at(-1);
-    const gap = words.slice(group?.endIndex, startIndex);
-    if (group && gap.every(word => isSymbol(word) || CONJUNCTIONS.includes(word.text))) {
-      group.phrases.push(phrase);
-      group.endIndex = endIndex;
-    } else {
-      groups.push({ phrases: [phrase], startIndex, endIndex });
-    }
-  }
-  return groups;
-}
-
-/** True unless the word after `range` could be a noun that `range` describes. */
-function isAtClauseEnd({ endIndex }: WordRange, words: Word[]): boolean {
-  const nextWord = words[endIndex]?.text ?? '';
-  return (
-    !/^[a-z]/.test(nextWord) ||
-    CLAUSE_STARTERS.has(nextWord) ||
-    Boolean(words[endIndex - 1]?.isBeforePunctuation)
-  );
-}
-
-/** True if `range` comes before the whole title, as in "Monday call the bank". */
-function isBeforeTitle({ startIndex, endIndex }: WordRange, words: Word[]): boolean {
-  return (
-    words.slice(0, startIndex).every(isSymbol) && !COMPOUND_NOUNS.has(words[endIndex]?.text ?? '')
-  );
-}
-
-function isAfterWord(
-  { startIndex }: WordRange,
-  words: Word[],
-  wordSet: ReadonlySet<string>,
-): boolean {
-  const previousWord = words[startIndex - 1];
-  return previousWord?.isBeforePunctuation === false && wordSet.has(previousWord.text);
-}
-
-/** True if the words around `phrase` give the support that its confidence needs. */
-function isSchedulePhrase(phrase: Phrase, group: PhraseGroup, words: Word[]): boolean {
-  const isClauseEnd = isAtClauseEnd(group, words);
-  if (!isClauseEnd && isAfterWord(group, words, DETERMINERS)) {
-    return false;
-  }
-  if (phrase.confidence === 'high') {
-    return true;
-  }
-  if (isAfterWord(phrase, words, TITLE_MODIFIERS) && !startsWithPreposition(phrase, words)) {
-    return false;
-  }
-  if (phrase.confidence === 'low' && phrase.endIndex === group.endIndex) {
-    return isClauseEnd;
-  }
-  return (
-    isClauseEnd ||
-    isBeforeTitle(group, words) ||
-    group.phrases.some(other => other.confidence === 'high')
-  );
-}
-
-function startsWithPreposition({ startIndex }: WordRange, words: Word[]): boolean {
-  return CLAUSE_STARTERS.has(words[startIndex]?.text ?? '');
-}
-
-function hasConflict({ parts }: Phrase, other: Phrase): boolean {
+/** True if one of `others` sets a part that `phrase` also sets. */
+function hasConflict({ parts }: Phrase, others: Phrase[]): boolean {
   const keys = Object.keys(parts ?? {}) as (keyof ReminderParts)[];
-  return keys.some(key => other.parts?.[key] !== undefined && other.parts[key] !== parts?.[key]);
+  return others.some(other =>
+    keys.some(key => other.parts?.[key] !== undefined && other.parts[key] !== parts?.[key]),
+  );
 }
 
-/** A task has one schedule, so the second time in "8am and 8pm" becomes an unsupported phrase. */
-function rejectSecondValue(phrase: Phrase, earlierPhrases: Phrase[], words: Word[]): Phrase {
-  const first = earlierPhrases.find(other => hasConflict(phrase, other));
-  if (first === undefined) {
-    return phrase;
-  }
-  const gap = words.slice(first.endIndex, phrase.startIndex);
-  const isList =
-    gap.some(word => CONJUNCTIONS.includes(word.text)) ||
-    (first.confidence === 'high' && phrase.confidence === 'high');
-  return isList ? { ...phrase, parts: null } : phrase;
+/** A task has one schedule, so "8pm" in "8am and 8pm" becomes an unsupported phrase. */
+function markSecondSchedule(phrases: Phrase[], words: Word[]): Phrase[] {
+  return phrases.map((phrase, index) => {
+    if (index === 0) {
+      return phrase;
+    }
+    const earlierPhrases = phrases.slice(0, index);
+    const confidentPhrases = earlierPhrases.filter(other => other.confidence === 'high');
+    const isSecond = CONJUNCTIONS.has(getWordBefore(words, phrase))
+      ? phrases.slice(index).some(later => hasConflict(later, earlierPhrases))
+      : phrase.confidence === 'high' && hasConflict(phrase, confidentPhrases);
+    return isSecond ? { ...phrase, parts: null } : phrase;
+  });
 }
 
 function listCandidates(group: PhraseGroup, words: Word[]): Candidate[] {
@@ -114,44 +47,52 @@ function listCandidates(group: PhraseGroup, words: Word[]): Candidate[] {
   const isDelimited = isAtClauseEnd(group, words) || isBeforeTitle(group, words);
   const groupScore =
     (isDelimited ? DELIMITED_GROUP_SCORE : 0) + (phrases.length > 1 ? ADJACENT_PHRASE_SCORE : 0);
-  return phrases.map((phrase, index) => ({
-    phrase: rejectSecondValue(phrase, phrases.slice(0, index), words),
+  return markSecondSchedule(phrases, words).map(phrase => ({
+    phrase,
     score: groupScore + SCORE_BY_CONFIDENCE[phrase.confidence],
   }));
 }
 
-function isRequirementMet({ requires, startIndex }: Phrase, selected: Phrase[]): boolean {
+function isRequirementMet({ requires, startIndex }: Phrase, phrases: Phrase[]): boolean {
   switch (requires) {
     case 'recurrence':
-      return selected.some(({ parts }) => parts?.recurrence ?? parts?.weekdays);
+      return phrases.some(({ parts }) => parts && isRecurring(parts));
+    case 'dateOrRecurrence':
+      return phrases.some(({ parts }) => parts && (parts.dates || isRecurring(parts)));
     case 'previousPhrase':
-      return selected.some(
-        other => other.endIndex === startIndex && isRequirementMet(other, selected),
+      return phrases.some(
+        other => other.endIndex === startIndex && isRequirementMet(other, phrases),
       );
     case undefined:
       return true;
   }
 }
 
-/**
- * Returns the phrases to apply or to report as unsupported, in text order. Of two phrases that set
- * the same part, the one with the higher score wins, and then the earlier one.
- */
+/** Of two phrases that set the same part, keeps the one with the higher score, or the earlier. */
+function omitConflictingPhrases(candidates: Candidate[]): Phrase[] {
+  return candidates
+    .filter(({ phrase, score }, index) =>
+      candidates.every((other, otherIndex) => {
+        const isPreferred = other.score > score || (other.score === score && otherIndex < index);
+        return !isPreferred || !hasConflict(phrase, [other.phrase]);
+      }),
+    )
+    .map(candidate => candidate.phrase);
+}
+
+/** Returns the phrases to apply or to report as unsupported, in text order. */
 export function selectPhrases(phrases: Phrase[], words: Word[]): Phrase[] {
   const schedulePhrases = phrases.filter(
     phrase => phrase.field !== 'level' && isRequirementMet(phrase, phrases),
   );
-  const candidates = groupPhrases(schedulePhrases, words)
-    .flatMap(group => listCandidates(group, words))
-    .sort((a, b) => b.score - a.score || a.phrase.startIndex - b.phrase.startIndex);
-
-  const selected = phrases.filter(phrase => phrase.field === 'level');
-  for (const { phrase } of candidates) {
-    if (!selected.some(other => hasConflict(phrase, other))) {
-      selected.push(phrase);
-    }
+  const candidates: Candidate[] = [];
+  for (const group of groupPhrases(schedulePhrases, words)) {
+    candidates.push(...listCandidates(group, words));
   }
-  return selected
-    .filter(phrase => isRequirementMet(phrase, selected))
-    .sort((a, b) => a.startIndex - b.startIndex);
+  const selected = omitConflictingPhrases(candidates);
+  const schedule = selected.filter(phrase => isRequirementMet(phrase, selected));
+  const marks = phrases.filter(phrase => phrase.field === 'level');
+  return marks.length === 0
+    ? schedule
+    : [...schedule, ...marks].sort((a, b) => a.startIndex - b.startIndex);
 }

@@ -5,6 +5,9 @@ export type QuickAddField = 'date' | 'time' | 'recurrence' | 'level';
 
 export type DayPeriod = 'morning' | 'afternoon' | 'evening' | 'night';
 
+/** A local date, as the `wallClockMs` of its 00:00. */
+export type DateMs = number;
+
 export interface ClockTime {
   /** 1 to 12 if `isMeridiemMissing`. Otherwise 0 to 24, where 24 is the end of the day. */
   hour: number;
@@ -22,7 +25,7 @@ export interface Duration {
 /** The values that phrases contribute to a reminder. Each one comes from at most one phrase. */
 export interface ReminderParts {
   /** Candidate local dates in ascending order. The first that gives a future time is used. */
-  dates?: string[];
+  dates?: DateMs[];
   clockTime?: ClockTime;
   dayPeriod?: DayPeriod;
   /** Makes the current wall-clock time the default, in place of 09:00. */
@@ -33,7 +36,7 @@ export interface ReminderParts {
   weekdays?: number[];
   excludedWeekdays?: number[];
   /** Candidate last dates of a series, in ascending order. */
-  untilDates?: string[];
+  untilDates?: DateMs[];
   seriesDuration?: Duration;
   occurrenceCount?: number;
   level?: Level;
@@ -53,19 +56,21 @@ export interface Interpretation {
   /** Defaults to the matcher's field. */
   field?: QuickAddField;
   /** The phrase stays in the title unless this other phrase is selected. */
-  requires?: 'recurrence' | 'previousPhrase';
+  requires?: 'recurrence' | 'dateOrRecurrence' | 'previousPhrase';
 }
 
 export interface ReferenceTime {
   nowMs: number;
   timezone: string;
   /** The local date of `nowMs` in `timezone`. */
-  today: string;
+  today: DateMs;
 }
 
 export interface MatchContext extends ReferenceTime {
   /** Empty at the start of the text and after punctuation. */
   previousWord: string;
+  /** Empty at the end of the text and before punctuation. */
+  nextWord: string;
   /** True if an earlier matcher claimed the previous word. */
   isAfterPhrase: boolean;
 }
@@ -73,8 +78,11 @@ export interface MatchContext extends ReferenceTime {
 export type MatchGroups = Partial<Record<string, string>>;
 
 export interface Matcher {
+  /** What the matcher reads, with an example. */
   name: string;
   field: QuickAddField;
+  /** RegExp source of a word that every match contains. Text without it skips this matcher. */
+  keyword: string;
   /** RegExp source that matches whole lower-case words, separated by single spaces. */
   pattern: string;
   /** Receives the named groups of `pattern`. Returns null to leave the words to later matchers. */

@@ -1,10 +1,16 @@
 /** Dates that name a day of a month. */
 import { createRecurrence, type Recurrence } from '../../recurrence';
 import { findFirstDate } from '../../recurrence/ruleDates';
-import { addDays } from '../../time';
-import { createLocalDate, getMonthStart, listAnnualDates, listMonthDayDates } from '../calendar';
+import {
+  createDate,
+  formatDate,
+  getMonthStart,
+  listAnnualDates,
+  listMonthDayDates,
+  shiftDate,
+} from '../calendar';
 import { isValidRecurrence } from '../resolveRecurrence';
-import type { Interpretation, MatchContext, Matcher, MatchGroups } from '../types';
+import type { DateMs, Interpretation, MatchContext, Matcher, MatchGroups } from '../types';
 import { createClockTime } from '../vocabulary/clock';
 import { NUMBER_LABELS } from '../vocabulary/contextWords';
 import {
@@ -24,11 +30,11 @@ const YEAR_SUFFIX = '(?:[ -](?<year>(?:19|20|21)\\d\\d))?';
 /** A range of days, as in "Jan 15-17", is due on its first day. */
 const DAY_OR_RANGE = `(?<day>${MONTH_DAY})(?:-${MONTH_DAY})?`;
 
-function listDates(today: string, year: string | undefined, month: number, day: number): string[] {
+function listDates(today: DateMs, year: string | undefined, month: number, day: number): DateMs[] {
   if (year === undefined) {
     return listAnnualDates(today, month, day);
   }
-  const date = createLocalDate(Number(year.padStart(4, '20')), month, day);
+  const date = createDate(Number(year.padStart(4, '20')), month, day);
   return date === null ? [] : [date];
 }
 
@@ -63,17 +69,18 @@ function interpretNumericDate(
 }
 
 /** Returns the first two matches of `rule` from `startDate` on. */
-function listRuleDates(rule: Recurrence, startDate: string): string[] {
+function listRuleDates(rule: Recurrence, startDate: DateMs): DateMs[] {
   if (!isValidRecurrence(rule)) {
     return [];
   }
-  const firstDate = findFirstDate(rule, startDate);
-  return [firstDate, findFirstDate(rule, addDays(firstDate, 1))];
+  const firstDate = Date.parse(findFirstDate(rule, formatDate(startDate)));
+  return [firstDate, Date.parse(findFirstDate(rule, formatDate(shiftDate(firstDate, 1))))];
 }
 
 export const calendarDateMatchers: Matcher[] = [
   createDateMatcher({
     name: 'ISO 8601 date: "2027-02-01"',
+    keyword: '\\d{4}',
     pattern: `${PREFIX}(?<year>\\d{4})[-/.](?<month>\\d\\d?)[-/.](?<day>\\d\\d?)(?:t(?<hour>[01]\\d|2[0-3]):(?<minute>[0-5]\\d)(?::00)?)?`,
     interpretMatch: ({ year, month, day, hour, minute }, { today }) => {
       const dates = listDates(today, year, Number(month), Number(day));
@@ -86,28 +93,32 @@ export const calendarDateMatchers: Matcher[] = [
   }),
   createDateMatcher({
     name: 'numeric date: "25/12", "25.12.2027"',
+    keyword: '\\d[-./]\\d',
     pattern: `${PREFIX}(?<numbers>\\d\\d?/\\d\\d?(?:/(?:\\d\\d){1,2})?|\\d\\d?[-.]\\d\\d?[-.]\\d{4})`,
     interpretMatch: interpretNumericDate,
   }),
   createDateMatcher({
     name: 'month, then day: "February 12th"',
+    keyword: MONTH,
     pattern: `${PREFIX}(?<month>${MONTH})(?: the |[ .-])?${DAY_OR_RANGE}(?! (?:of )?${MONTH} )${YEAR_SUFFIX}`,
     interpretMatch: interpretNamedMonth,
   }),
   createDateMatcher({
     name: 'day, then month: "the 2nd of March"',
+    keyword: MONTH,
     pattern: `${PREFIX}(?:the )?${DAY_OR_RANGE}(?: of |[ -])?(?<month>${MONTH})${YEAR_SUFFIX}`,
     interpretMatch: interpretNamedMonth,
   }),
   createDateMatcher({
     name: 'position in a month: "end of the month", "first Monday of March"',
+    keyword: `month|eom|${MONTH}`,
     pattern: `(?<on>on |at )?(?:the )?(?:(?<days>${DAY_SELECTION}) (?:of |in |(?=next|this))(?:(?:the |this |(?<next>next ))?month|(?<month>${MONTH})${YEAR_SUFFIX})|month[ -]end|eom)`,
     interpretMatch: ({ on, days = 'end', next, month, year }, { today }) => {
       const rule = createRecurrence(month ? 'yearly' : 'monthly', {
         ...parseDaySelection(days),
         month: month ? parseMonth(month) : null,
       });
-      const periodStart = year ? `${year}-01-01` : today;
+      const periodStart = year ? Date.UTC(Number(year), 0) : today;
       const dates = listRuleDates(rule, next ? getMonthStart(today, 1) : periodStart);
       return {
         // On the last day, "end of the month" is still today after 09:00.
@@ -118,6 +129,7 @@ export const calendarDateMatchers: Matcher[] = [
   }),
   createDateMatcher({
     name: 'day of the month: "on the 1st", "Friday 15th"',
+    keyword: ORDINAL,
     pattern: `(?<nextMonth>next month )?${PREFIX}(?<the>the )?(?<day>${ORDINAL})`,
     interpretMatch: ({ preposition, nextMonth, on, weekday, the, day = '' }, context) => {
       const hasPrefix = Boolean(

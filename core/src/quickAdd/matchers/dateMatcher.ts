@@ -1,3 +1,4 @@
+import { MAX_DATE } from '../calendar';
 import type { Interpretation, MatchContext, Matcher } from '../types';
 
 const START_PREPOSITION = '(?:starting|beginning|commencing|as of)(?: from)?';
@@ -6,13 +7,6 @@ const PREPOSITION = `(?:${START_PREPOSITION}|${END_PREPOSITION}|no later than|by
 const END_PREPOSITION_PATTERN = new RegExp(`^${END_PREPOSITION}$`);
 /** In "stop by tomorrow", "by" belongs to the verb. */
 const VERBS_WITH_BY = ['come', 'drop', 'go', 'pass', 'pop', 'stop', 'swing'];
-/** Leaves room for the longest interval below the year limit of `timestampSchema`. */
-const MAX_DATE = '2150-12-31';
-
-/** True if one of `dates` is from `today` to `MAX_DATE`. */
-function hasSchedulableDate(dates: string[], today: string): boolean {
-  return dates.some(date => date.length === MAX_DATE.length && date >= today && date <= MAX_DATE);
-}
 
 function applyPreposition(
   date: Interpretation,
@@ -44,13 +38,16 @@ export function createDateMatcher(matcher: Omit<Matcher, 'field'>): Matcher {
   return {
     name: matcher.name,
     field: 'date',
+    keyword: matcher.keyword,
     pattern: `(?:(?<preposition>${PREPOSITION}) )?(?:${matcher.pattern})`,
     interpretMatch: (groups, context) => {
       const match = matcher.interpretMatch(groups, context);
       if (match === null) {
         return null;
       }
-      const isSchedulable = hasSchedulableDate(match.parts?.dates ?? [], context.today);
+      const isSchedulable = match.parts?.dates?.some(
+        date => date >= context.today && date <= MAX_DATE,
+      );
       const date = isSchedulable ? match : { ...match, parts: null };
       return groups.preposition ? applyPreposition(date, groups.preposition, context) : date;
     },

@@ -1,6 +1,7 @@
 import type { Matcher } from '../types';
+import { BREAKTHROUGH_MARK } from '../words';
 import { calendarDateMatchers } from './calendarDates';
-import { clockTimeMatchers } from './clockTimes';
+import { clockTimeMatchers, trailingNumberMatcher } from './clockTimes';
 import { dayPeriodMatchers } from './dayPeriods';
 import { intervalRuleMatchers } from './intervalRules';
 import { monthRuleMatchers } from './monthRules';
@@ -9,11 +10,11 @@ import { relativeDateMatchers } from './relativeDates';
 import { seriesEndMatchers } from './seriesEnds';
 import { unsupportedMatchers } from './unsupported';
 import { weekdayRuleMatchers } from './weekdayRules';
-import { BREAKTHROUGH_MARK } from '../words';
 
 const levelMatcher: Matcher = {
   name: 'breakthrough mark: "!!"',
   field: 'level',
+  keyword: BREAKTHROUGH_MARK,
   pattern: BREAKTHROUGH_MARK,
   interpretMatch: () => ({ parts: { level: 'breakthrough' } }),
 };
@@ -30,8 +31,9 @@ export const MATCHERS: Matcher[] = [
   ...offsetMatchers,
   ...calendarDateMatchers,
   ...relativeDateMatchers,
-  ...dayPeriodMatchers,
   ...clockTimeMatchers,
+  ...dayPeriodMatchers,
   ...seriesEndMatchers,
+  trailingNumberMatcher,
   levelMatcher,
 ];

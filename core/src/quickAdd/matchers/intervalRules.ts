@@ -31,7 +31,7 @@ const PERIODS: Period[] = [
   { units: ['year', 'yr'], adverbs: ['yearly', 'annually'], frequency: 'yearly', interval: 1 },
 ];
 const UNIT = `(?<unit>${PERIODS.flatMap(period => period.units).join('|')}|${DAY_PERIOD})s?`;
-const ADVERB = `(?<adverb>${PERIODS.flatMap(period => period.adverbs).join('|')}|nightly)`;
+const ADVERB = `${PERIODS.flatMap(period => period.adverbs).join('|')}|nightly`;
 
 /** `word` is a unit or an adverb. One that names a day period, such as "night", repeats daily. */
 function parsePeriod(word: string, periodCount: number): ReminderParts {
@@ -50,6 +50,7 @@ export const intervalRuleMatchers: Matcher[] = [
   {
     name: 'every, then a unit: "every 3 days", "every morning"',
     field: 'recurrence',
+    keyword: 'every|each|once|x',
     pattern: `(?:${EVERY}|(?:once|1 ?x) (?:a|per)) (?:(?<interval>${INTERVAL}) ?)?${UNIT}(?: of the week)?`,
     interpretMatch: ({ interval, unit = '' }) => ({
       parts: parsePeriod(unit, parseInterval(interval)),
@@ -58,13 +59,15 @@ export const intervalRuleMatchers: Matcher[] = [
   {
     name: 'alternate units: "on alternate days"',
     field: 'recurrence',
+    keyword: 'alternate|alternating',
     pattern: `(?:on )?alternat(?:e|ing) ${UNIT}`,
     interpretMatch: ({ unit = '' }) => ({ parts: parsePeriod(unit, 2) }),
   },
   {
     name: 'frequency adverb: "daily"',
     field: 'recurrence',
-    pattern: `(?<prefix>(?:repeat(?:s|ing)?|recurring|once|1 ?x) )?${ADVERB}`,
+    keyword: ADVERB,
+    pattern: `(?<prefix>(?:repeat(?:s|ing)?|recurring|once|1 ?x) )?(?<adverb>${ADVERB})`,
     interpretMatch: ({ prefix, adverb = '' }) => {
       const parts = parsePeriod(adverb, 1);
       if (prefix || adverb.endsWith('annually')) {

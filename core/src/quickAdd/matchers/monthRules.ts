@@ -14,6 +14,8 @@ import { ORDINAL } from '../vocabulary/numbers';
 import { WEEKDAY } from '../vocabulary/weekdays';
 
 const DAYS = `(?:(?:on|at|by|${EVERY}) )?(?:the )?(?<days>${DAY_SELECTION})`;
+/** Without "the" or "of", these belong to the title: "every month first aid check". */
+const AMBIGUOUS_WORD = '(?:first|second|third|last|final|start|beginning)';
 const MONTHLY = `(?:${EVERY} (?:(?<interval>${INTERVAL}) )?months?|(?:repeat )?monthly|once (?:a|per) month)`;
 const YEARLY = `(?:${EVERY} year|yearly|annually)`;
 const OF_THE_MONTH = '(?:of|in) (?:the |a )?month';
@@ -29,17 +31,26 @@ function interpretMonthRule({ days = '', month, interval }: MatchGroups): Interp
 }
 
 function createMonthRuleMatcher(name: string, pattern: string): Matcher {
-  return { name, field: 'recurrence', pattern, interpretMatch: interpretMonthRule };
+  const keyword = 'every|each|once|monthly|yearly|annually';
+  return { name, field: 'recurrence', keyword, pattern, interpretMatch: interpretMonthRule };
 }
 
 export const monthRuleMatchers: Matcher[] = [
   createMonthRuleMatcher(
     'monthly, then days: "every month on the last Friday"',
-    `${MONTHLY} ${DAYS}(?: ${OF_THE_MONTH})?(?<!start|beginning)(?! (?:of )?${MONTH} )`,
+    `${MONTHLY} ${DAYS}(?: ${OF_THE_MONTH})?(?<!(?:months?|monthly) ${AMBIGUOUS_WORD})(?! (?:of )?${MONTH} )`,
+  ),
+  createMonthRuleMatcher(
+    'monthly, then a number: "every month on day 15"',
+    `${MONTHLY} on (?:the |day )?(?<days>${MONTH_DAY})(?! (?:of )?${MONTH} )`,
   ),
   createMonthRuleMatcher(
     'days, then monthly: "on the 15th of every month"',
-    `${DAYS} (?:${OF_THE_MONTH} |of |in )?${MONTHLY}`,
+    `${DAYS} (?:${OF_THE_MONTH}|of|in) ${MONTHLY}`,
+  ),
+  createMonthRuleMatcher(
+    'days directly before monthly: "on the 15th every month"',
+    `(?<! ${MONTH} (?=\\d))(?!${AMBIGUOUS_WORD} (?:${EVERY}|monthly) )${DAYS} ${MONTHLY}`,
   ),
   createMonthRuleMatcher(
     'every, then days of the month: "every first Monday of the month"',
@@ -64,6 +75,7 @@ export const monthRuleMatchers: Matcher[] = [
   {
     name: 'every, then days: "every 15th", "every last Friday"',
     field: 'recurrence',
+    keyword: 'every|each',
     // "every third day" and "every second Tuesday" are intervals.
     pattern: `${EVERY} (?!${ORDINAL} (?:day|week|weekend|month|year|${DAY_PERIOD}) |second ${WEEKDAY} )(?<days>${DAY_SELECTION})(?<!every second)`,
     interpretMatch: groups => ({ ...interpretMonthRule(groups), confidence: 'medium' }),

@@ -1,6 +1,13 @@
 /** Times that are a duration away from now or from another day. */
-import { addDays, getLocalDate, toInstantMs, toWallClockMs } from '../../time';
-import { addDuration, getDateInWeek, listWeekdayDates } from '../calendar';
+import { toInstantMs, toWallClockMs } from '../../time';
+import {
+  addDuration,
+  getDateInWeek,
+  getDayStart,
+  listWeekdayDates,
+  MAX_DATE,
+  shiftDate,
+} from '../calendar';
 import type { Duration, Interpretation, Matcher, ReferenceTime } from '../types';
 import { createClockTime } from '../vocabulary/clock';
 import { DURATION, parseDuration } from '../vocabulary/durations';
@@ -9,8 +16,6 @@ import { parseWeekday, WEEKDAY } from '../vocabulary/weekdays';
 import { createDateMatcher } from './dateMatcher';
 import { TOMORROW } from './relativeDates';
 
-/** Keeps the year at four digits, which `Date.parse` requires. */
-const MAX_MONTH_COUNT = 12_000;
 const APPROXIMATELY = '(?:about|around|approx|roughly|like|exactly|another|the next|~)';
 
 /** Adds the months and days of `duration` on the wall clock, then its elapsed time. */
@@ -18,24 +23,22 @@ function addDurationToNow(duration: Duration, { nowMs, timezone, today }: Refere
   if (duration.monthCount === 0 && duration.dayCount === 0) {
     return nowMs + duration.elapsedMs;
   }
-  const dateOffsetMs = Date.parse(addDuration(today, duration)) - Date.parse(today);
+  const dateOffsetMs = addDuration(today, duration) - today;
   return toInstantMs(toWallClockMs(nowMs, timezone) + dateOffsetMs, timezone) + duration.elapsedMs;
 }
 
 function interpretOffset(durationText: string, reference: ReferenceTime): Interpretation {
   const duration = parseDuration(durationText);
-  if (
-    duration.monthCount > MAX_MONTH_COUNT ||
-    Object.values(duration).every(value => value === 0)
-  ) {
+  const date = addDuration(reference.today, duration);
+  if (date > MAX_DATE || (date === reference.today && duration.elapsedMs === 0)) {
     return { parts: null };
   }
   if (duration.elapsedMs === 0) {
-    return { parts: { dates: [addDuration(reference.today, duration)], keepsCurrentTime: true } };
+    return { parts: { dates: [date], keepsCurrentTime: true } };
   }
   const fixedDueMs = addDurationToNow(duration, reference);
   const wallClock = new Date(toWallClockMs(fixedDueMs, reference.timezone));
-  const dates = [getLocalDate(fixedDueMs, reference.timezone)];
+  const dates = [getDayStart(wallClock.getTime())];
   const clockTime = createClockTime(wallClock.getUTCHours(), wallClock.getUTCMinutes());
   return { parts: { fixedDueMs, dates, clockTime }, field: 'time' };
 }
@@ -43,6 +46,7 @@ function interpretOffset(durationText: string, reference: ReferenceTime): Interp
 export const offsetMatchers: Matcher[] = [
   createDateMatcher({
     name: 'duration after a day: "a week from Friday"',
+    keyword: 'days?|weeks?|fortnight|months?',
     pattern: `(?:in )?(?<duration>(?:a|${CARDINAL}) (?:days?(?= from)|weeks?|fortnight|months?(?= from))) (?:from |(?<=a week )on |(?=to))(?:today|(?<tomorrow>${TOMORROW})|(?<weekday>${WEEKDAY}))`,
     interpretMatch: (
       { preposition, duration = '', tomorrow, weekday },
@@ -50,7 +54,7 @@ export const offsetMatchers: Matcher[] = [
     ) => {
       const [baseDate = today] = weekday
         ? listWeekdayDates(today, parseWeekday(weekday))
-        : [addDays(today, tomorrow ? 1 : 0)];
+        : [shiftDate(today, tomorrow ? 1 : 0)];
       const dates = [addDuration(baseDate, parseDuration(duration))];
       // "for 2 weeks from Monday" is the duration and the start of a series.
       return preposition === 'for' || previousWord === 'for' ? null : { parts: { dates } };
@@ -58,6 +62,7 @@ export const offsetMatchers: Matcher[] = [
   }),
   createDateMatcher({
     name: 'weekday in a later week: "Friday in 2 weeks"',
+    keyword: 'weeks?',
     pattern: `(?:(?:on )?(?<leading>${WEEKDAY}) )?in (?<weekCount>${CARDINAL}) weeks?(?: time)?(?: (?:on )?(?<trailing>${WEEKDAY}))?`,
     interpretMatch: ({ leading, trailing, weekCount = '' }, { today }) => {
       const weekday = leading ?? trailing;
@@ -70,13 +75,22 @@ export const offsetMatchers: Matcher[] = [
   }),
   createDateMatcher({
     name: 'duration from now: "3 days from now"',
+    keyword: 'now',
     pattern: `(?:in )?(?<duration>${DURATION}) from now`,
     interpretMatch: ({ duration = '' }, context) => interpretOffset(duration, context),
   }),
   createDateMatcher({
     name: 'in, then a duration: "in 45 min"',
+    keyword: 'in|within|after',
     // The lookaheads exclude "put in a second load" and "hand in 2 weeks notice".
     pattern: `(?:in|within|after) (?:${APPROXIMATELY} )?(?!a second )(?<duration>${DURATION})(?! (?:notice|of) )(?:'s)?(?: time| or so)?`,
-    interpretMatch: ({ duration = '' }, context) => interpretOffset(duration, context),
+    interpretMatch: ({ duration = '' }, context) => {
+      // A unit of one letter can be another unit: "cut in 2 m lengths".
+      const hasOneLetterUnit = /[\d ][a-z]$/.test(duration);
+      return {
+        ...interpretOffset(duration, context),
+        confidence: hasOneLetterUnit ? 'medium' : 'high',
+      };
+    },
   }),
 ];

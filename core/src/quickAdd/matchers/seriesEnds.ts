@@ -8,6 +8,7 @@ export const seriesEndMatchers: Matcher[] = [
   {
     name: 'series duration: "for 10 days"',
     field: 'recurrence',
+    keyword: 'for',
     pattern: `for (?:the )?(?:next )?(?<duration>${DURATION})|for the next (?<unit>week|fortnight|month|year)`,
     interpretMatch: ({ duration, unit }) => {
       const seriesDuration = parseDuration(duration ?? `1 ${unit}`);
@@ -20,6 +21,7 @@ export const seriesEndMatchers: Matcher[] = [
   {
     name: 'occurrence count: "for 5 times"',
     field: 'recurrence',
+    keyword: 'times|occurrences|sessions|doses|x',
     pattern: `(?<preposition>for )?(?:(?<count>${CARDINAL}) ?(?:times|occurrences|sessions|doses|x)|x ?(?<multiplier>\\d{1,4}))`,
     interpretMatch: ({ preposition, count, multiplier = '' }, { isAfterPhrase }) =>
       // In "squat 20 times every day", the count belongs to the task.
@@ -30,6 +32,7 @@ export const seriesEndMatchers: Matcher[] = [
   {
     name: 'start or end without a day: "until March"',
     field: 'recurrence',
+    keyword: MONTH,
     pattern: `(?:until|till?|through|thru|starting(?: in)?|from|in|during) ${MONTH}`,
     interpretMatch: () => ({ parts: null, confidence: 'medium', requires: 'recurrence' }),
   },

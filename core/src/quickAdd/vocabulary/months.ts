@@ -1,7 +1,8 @@
 import { LAST_POSITION, type Recurrence } from '../../recurrence';
 import { MERIDIEM, O_CLOCK } from './clock';
 import { ORDINAL, parseNumber } from './numbers';
-import { LIST_SEPARATOR, parseWeekdayList, WEEKDAY, WORKING_DAY } from './weekdays';
+import { LIST_SEPARATOR } from './separators';
+import { parseWeekdayList, WEEKDAY, WORKING_DAY } from './weekdays';
 
 const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 

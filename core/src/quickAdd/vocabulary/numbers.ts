@@ -25,7 +25,8 @@ const VALUE_BY_WORD = new Map([
 
 /** Parses a cardinal or an ordinal, in digits or words: "1.5", "21st", "twenty-first". */
 export function parseNumber(text: string): number {
-  return text
-    .split(/[ -]/)
-    .reduce((sum, word) => sum + (VALUE_BY_WORD.get(word) ?? parseFloat(word)), 0);
+  if (/^\d/.test(text)) {
+    return parseFloat(text);
+  }
+  return text.split(/[ -]/).reduce((sum, word) => sum + (VALUE_BY_WORD.get(word) ?? NaN), 0);
 }

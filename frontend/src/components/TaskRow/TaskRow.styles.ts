@@ -7,7 +7,7 @@ export const buildStyles = defineStyles(palette => ({
   // The padding belongs to the pressables, so that they cover the whole card.
   card: { flexDirection: 'row', padding: 0, borderWidth: 0 },
   pressed: { opacity: PRESSED_OPACITY },
-  checkboxTarget: { justifyContent: 'center', paddingLeft: 16, paddingRight: 12 },
+  checkboxTarget: { paddingLeft: 16, paddingRight: 12 },
   checkbox: {
     width: CHECKBOX_SIZE,
     height: CHECKBOX_SIZE,

@@ -18,7 +18,8 @@ import type { StoreState } from '../../redux/store';
 import { Card } from '../Card/Card';
 import { SwipeableRow } from '../SwipeableRow/SwipeableRow';
 import type { SwipeAction } from '../SwipeableRow/SwipePanel';
-import { RowPressable } from './RowPressable';
+import { RowButton } from './RowButton';
+import { TaskCheckbox } from './TaskCheckbox';
 import { buildStyles } from './TaskRow.styles';
 import { formatSummaryLabel, TaskSummary } from './TaskSummary';
 import { useRowCompletion } from './useRowCompletion';
@@ -82,19 +83,13 @@ export const TaskRow = memo(function TaskRow({ task, onSnooze }: TaskRowProps): 
       rightAction={rightAction}
     >
       <Card style={styles.card}>
-        <RowPressable
-          role="checkbox"
-          aria-label={task.title}
-          aria-checked={isChecked}
+        <TaskCheckbox
+          title={task.title}
+          isChecked={isChecked}
           onPress={() => (isDone ? reopenTask(task) : completeRow())}
-          style={styles.checkboxTarget}
-        >
-          <View style={[styles.checkbox, isChecked && styles.checkedCheckbox]}>
-            {isChecked && <Check size={16} strokeWidth={3} color={palette.onAction} />}
-          </View>
-        </RowPressable>
-        <RowPressable
-          aria-label={formatSummaryLabel(task, text)}
+        />
+        <RowButton
+          accessibilityLabel={formatSummaryLabel(task, text)}
           accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ label }) => label === nativeEvent.actionName)?.onTrigger()
@@ -105,15 +100,15 @@ export const TaskRow = memo(function TaskRow({ task, onSnooze }: TaskRowProps): 
           style={[styles.summaryTarget, canDismiss && styles.summaryBesideDismiss]}
         >
           <TaskSummary task={task} text={text} isChecked={isChecked} />
-        </RowPressable>
+        </RowButton>
         {canDismiss && (
-          <RowPressable
-            aria-label={`Dismiss ${task.title}`}
+          <RowButton
+            accessibilityLabel={`Dismiss ${task.title}`}
             onPress={() => skipTask(task)}
             style={styles.dismissTarget}
           >
             <X size={18} color={palette.mutedText} />
-          </RowPressable>
+          </RowButton>
         )}
       </Card>
     </SwipeableRow>

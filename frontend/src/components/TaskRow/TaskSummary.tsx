@@ -81,7 +81,6 @@ interface TaskSummaryProps {
 }
 
 export function TaskSummary({ task, text, isChecked }: TaskSummaryProps): ReactElement {
-  const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
   const { width, fontScale } = useWindowDimensions();
   const badge = findBadge(task);

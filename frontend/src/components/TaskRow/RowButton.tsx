@@ -5,19 +5,19 @@ import { Pressable, type PressableProps } from 'react-native-gesture-handler';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { buildStyles } from './TaskRow.styles';
 
-interface RowPressableProps extends Omit<PressableProps, 'style'> {
+interface RowButtonProps extends Omit<PressableProps, 'style' | 'role' | 'aria-label'> {
   style: StyleProp<ViewStyle>;
 }
 
-/** Uses gesture-handler's `Pressable`, whose press a swipe cancels. */
-export function RowPressable({ style, ...pressableProps }: RowPressableProps): ReactElement {
+/**
+ * Gesture-handler's `Pressable`, whose press a swipe cancels. It must keep the button role, and its
+ * native view reads `accessibilityLabel` and not `aria-label`.
+ */
+export function RowButton({ style, ...pressableProps }: RowButtonProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   return (
     <Pressable
       role="button"
-      // Unlike React Native's components, its native button does not translate `aria-` props.
-      accessibilityLabel={pressableProps['aria-label']}
-      accessibilityState={{ checked: pressableProps['aria-checked'] }}
       style={({ pressed }) => [style, pressed && styles.pressed]}
       {...pressableProps}
     />

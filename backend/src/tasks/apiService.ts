@@ -18,12 +18,12 @@ import { memoizeByConnection, type Database } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { ConflictError, NotFoundError } from '../errors';
-import { buildDraft, findDueTimeWarning } from './drafts';
+import { findDueTimeWarning, resolveDraft } from './drafts';
 import { selectTaskPage } from './pageQuery';
-import { TASK_COLUMNS } from './queries';
+import { listOccurrencesFrom, TASK_COLUMNS } from './queries';
 import type { CreateTaskRequest, TaskQuery } from './requestSchemas';
 import { toTaskResponse, type CompletedTask, type CreatedTask } from './responses';
-import { mutateTasks } from './service';
+import { mutateLoadedTasks } from './service';
 import { tasks } from './tables';
 
 /** The session or agent token that makes a request. */
@@ -60,15 +60,16 @@ function requireUndeletedTask(task: Task | null, taskId: string): Task {
   return task;
 }
 
-/** Returns the task that `mutation` targets, in its new state. */
+/** Applies `mutation` to the `occurrences` that it affects, and returns its target's new state. */
 async function applyMutation(
   transaction: Transaction,
   owner: UserRow,
   caller: TaskCaller,
+  occurrences: Task[],
   mutation: TaskMutation,
 ): Promise<Task> {
   const origin = createOwnOrigin(owner.id, caller.createdVia);
-  const outcome = await mutateTasks(transaction, owner, [mutation], origin);
+  const outcome = await mutateLoadedTasks(transaction, owner, occurrences, [mutation], origin);
   const { rejection } = getOnlyRow(outcome.results);
   if (rejection !== null) {
     throw new ConflictError(rejection.code, rejection.message);
@@ -111,8 +112,8 @@ export function createTask(
     }
 
     const taskId = request.id ?? randomUUID();
-    const { draft, textWarnings } = buildDraft(request, owner, now);
-    const task = await applyMutation(transaction, owner, caller, {
+    const { draft, textWarnings } = resolveDraft(request, owner, now);
+    const task = await applyMutation(transaction, owner, caller, [], {
       id: randomUUID(),
       type: 'create',
       taskId,
@@ -135,9 +136,11 @@ export function completeTask(
   return runTransaction(context, async transaction => {
     const { database, now } = transaction;
     const owner = await lockUser(transaction, caller.userId);
-    let task = requireUndeletedTask(await findTask(database, owner.id, taskId), taskId);
+    const occurrences = await listOccurrencesFrom(database, owner.id, taskId);
+    const storedTask = occurrences.find(({ id }) => id === taskId) ?? null;
+    let task = requireUndeletedTask(storedTask, taskId);
     if (task.status !== 'done') {
-      task = await applyMutation(transaction, owner, caller, {
+      task = await applyMutation(transaction, owner, caller, occurrences, {
         id: randomUUID(),
         type: 'complete',
         taskId,

@@ -71,6 +71,15 @@ describe('POST /tasks/:id/complete', () => {
     expect(response.status).toBe(200);
   });
 
+  it('returns 400 that names an unknown field', async () => {
+    const { client, completionPath } = await createUserWithTask();
+
+    expect(await client.post(completionPath, { completedAt: TEST_NOW })).toMatchObject({
+      statusCode: 400,
+      body: { message: expect.stringContaining('completedAt') },
+    });
+  });
+
   it('returns 404 for a deleted task', async () => {
     const { client, task, completionPath } = await createUserWithTask();
     await client.syncMutations([buildMutation('delete', task)]);

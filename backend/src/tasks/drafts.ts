@@ -59,7 +59,7 @@ function readFields(request: CreateTaskRequest, tz: string): RequestedTask {
 }
 
 /** Fills the fields that `request` omits from the settings of `owner`. */
-export function buildDraft(
+export function resolveDraft(
   request: CreateTaskRequest,
   owner: UserRow,
   now: Date,

@@ -42,7 +42,7 @@ export type TaskQuery = z.infer<typeof taskQuerySchema>;
 
 export const createTaskRequestSchema = z
   .strictObject({
-    id: idSchema.describe('A new random UUID. A retry with the same id creates no second task.'),
+    id: idSchema.describe('Makes a retry safe: one id creates at most one task. Default: random.'),
     text: createTextSchema(1, MAX_TEXT_LENGTH).describe(
       'The task in plain English, in place of title, dueAt and rrule: "call Mum tomorrow at 6pm", "bins out every Tuesday at 20:00".',
     ),

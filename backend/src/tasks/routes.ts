@@ -88,6 +88,7 @@ export const registerTaskRoutes: RoutePlugin = async (app, { context }) => {
         operationId: 'completeTask',
         summary: 'Mark a task done',
         params: taskReferenceSchema,
+        body: z.strictObject({}).nullish(),
         response: {
           200: completedTaskSchema.describe(
             'The task. Only its id and status without the read scope.',

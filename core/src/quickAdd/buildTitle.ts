@@ -32,7 +32,7 @@ function joinSegments(textBefore: string, textAfter: string): string {
   return left.endsWith('(') || right.startsWith(')') ? left + right : `${left} ${right}`;
 }
 
-/** Returns `text` without the words in `ranges`, the punctuation around them, and "remind me to". */
+/** Returns `text` without the words in `ranges`, their punctuation, and "remind me to". */
 export function buildTitle(text: string, words: Word[], ranges: WordRange[]): string {
   const segments: string[] = [];
   let segmentOffset = 0;

@@ -1,4 +1,4 @@
-import { findNextMatcher, listWordMatchers } from './matcherIndex';
+import { findNextMatcher, getPatternRegExp, listWordMatchers } from './matcherIndex';
 import type { Phrase, ReferenceTime } from './types';
 import { getWordAfter, getWordBefore, type Word } from './words';
 
@@ -21,7 +21,8 @@ export function findPhrases(words: Word[], { nowMs, timezone, today }: Reference
 
   let current = findNextMatcher(wordMatchers, null);
   while (current !== null) {
-    const { matcher, regExp } = current;
+    const { matcher } = current;
+    const regExp = getPatternRegExp(current);
     regExp.lastIndex = 0;
     for (let match = regExp.exec(searchText); match !== null; match = regExp.exec(searchText)) {
       const startIndex = countSpaces(searchText, match.index);

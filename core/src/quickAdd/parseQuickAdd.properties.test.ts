@@ -5,7 +5,7 @@ import { parseText } from '../../../dev/testing/quickAdd';
 import { getInitialSchedule, pickSchedule } from '../recurrence';
 import { scheduleSchema } from '../schemas/task';
 import cases from './cases/quick-add.json';
-import { COMPILED_MATCHERS, listWordMatchers } from './matcherIndex';
+import { getPatternRegExp, listWordMatchers, MATCHER_ENTRIES } from './matcherIndex';
 import { collapseSpaces, splitWords } from './words';
 
 fc.configureGlobal({ seed: 20270107, numRuns: 1_000 });
@@ -89,8 +89,8 @@ describe('parseQuickAdd properties', () => {
         const searchText = ` ${words.map(word => word.text).join(' ')} `;
         const candidates = words.flatMap(word => listWordMatchers(word.text));
 
-        const skippedNames = COMPILED_MATCHERS.filter(
-          entry => searchText.search(entry.regExp) >= 0 && !candidates.includes(entry),
+        const skippedNames = MATCHER_ENTRIES.filter(
+          entry => searchText.search(getPatternRegExp(entry)) >= 0 && !candidates.includes(entry),
         ).map(entry => entry.matcher.name);
 
         expect(skippedNames).toEqual([]);

@@ -29,7 +29,7 @@ export interface QuickAddResult extends Schedule {
   unsupportedPhrases: string[];
 }
 
-/** Longer text cannot leave a title within `MAX_TITLE_LENGTH`, so it is not searched. */
+/** Five times `MAX_TITLE_LENGTH`. Longer text is not searched, which bounds the time of a parse. */
 const MAX_PARSED_LENGTH = 1_000;
 const FIELDS: QuickAddField[] = ['date', 'time', 'recurrence', 'level'];
 

@@ -70,7 +70,7 @@ export function formatLocalTime(wallClockMs: number): string {
   return `${String(hour).padStart(2, '0')}:${String(dayMinute % 60).padStart(2, '0')}`;
 }
 
-/** Returns the `dayMinute` of `localTime` with AM and PM swapped. Noon becomes the next midnight. */
+/** Returns the `dayMinute` of `localTime` with AM and PM swapped. Noon becomes 24:00. */
 export function swapMeridiem(localTime: string): number {
   const hour = Number(localTime.slice(0, 2));
   const dayMinute = hour * 60 + Number(localTime.slice(3));

@@ -19,7 +19,7 @@ const SCORE_BY_CONFIDENCE: Record<Confidence, number> = { high: 2, medium: 1, lo
 const DELIMITED_GROUP_SCORE = 2;
 const ADJACENT_PHRASE_SCORE = 1;
 
-/** True if one of `others` sets a part that `phrase` also sets. */
+/** True if one of `others` gives another value to a part that `phrase` sets. */
 function hasConflict({ parts }: Phrase, others: Phrase[]): boolean {
   const keys = Object.keys(parts ?? {}) as (keyof ReminderParts)[];
   return others.some(other =>
@@ -89,10 +89,9 @@ export function selectPhrases(phrases: Phrase[], words: Word[]): Phrase[] {
   for (const group of groupPhrases(schedulePhrases, words)) {
     candidates.push(...listCandidates(group, words));
   }
-  const selected = omitConflictingPhrases(candidates);
-  const schedule = selected.filter(phrase => isRequirementMet(phrase, selected));
-  const marks = phrases.filter(phrase => phrase.field === 'level');
-  return marks.length === 0
-    ? schedule
-    : [...schedule, ...marks].sort((a, b) => a.startIndex - b.startIndex);
+  const remainingPhrases = omitConflictingPhrases(candidates);
+  return remainingPhrases
+    .filter(phrase => isRequirementMet(phrase, remainingPhrases))
+    .concat(phrases.filter(phrase => phrase.field === 'level'))
+    .sort((a, b) => a.startIndex - b.startIndex);
 }

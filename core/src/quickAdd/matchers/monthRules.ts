@@ -20,6 +20,9 @@ const MONTHLY = `(?:${EVERY} (?:(?<interval>${INTERVAL}) )?months?|(?:repeat )?m
 const YEARLY = `(?:${EVERY} year|yearly|annually)`;
 const OF_THE_MONTH = '(?:of|in) (?:the |a )?month';
 const OF_NAMED_MONTH = `(?:of |in )?(?<month>${MONTH})`;
+// In "monthly on 15 Jan" and "Jan 15th every month", the day belongs to the start date.
+const NOT_BEFORE_MONTH = `(?! (?:of )?${MONTH} )`;
+const NOT_AFTER_MONTH = `(?<! ${MONTH} (?=\\d))`;
 
 function interpretMonthRule({ days = '', month, interval }: MatchGroups): Interpretation {
   const recurrence = createRecurrence(month ? 'yearly' : 'monthly', {
@@ -38,11 +41,11 @@ function createMonthRuleMatcher(name: string, pattern: string): Matcher {
 export const monthRuleMatchers: Matcher[] = [
   createMonthRuleMatcher(
     'monthly, then days: "every month on the last Friday"',
-    `${MONTHLY} ${DAYS}(?: ${OF_THE_MONTH})?(?<!(?:months?|monthly) ${AMBIGUOUS_WORD})(?! (?:of )?${MONTH} )`,
+    `${MONTHLY} ${DAYS}(?: ${OF_THE_MONTH})?(?<!(?:months?|monthly) ${AMBIGUOUS_WORD})${NOT_BEFORE_MONTH}`,
   ),
   createMonthRuleMatcher(
     'monthly, then a number: "every month on day 15"',
-    `${MONTHLY} on (?:the |day )?(?<days>${MONTH_DAY})(?! (?:of )?${MONTH} )`,
+    `${MONTHLY} on (?:the |day )?(?<days>${MONTH_DAY})${NOT_BEFORE_MONTH}`,
   ),
   createMonthRuleMatcher(
     'days, then monthly: "on the 15th of every month"',
@@ -50,7 +53,7 @@ export const monthRuleMatchers: Matcher[] = [
   ),
   createMonthRuleMatcher(
     'days directly before monthly: "on the 15th every month"',
-    `(?<! ${MONTH} (?=\\d))(?!${AMBIGUOUS_WORD} (?:${EVERY}|monthly) )${DAYS} ${MONTHLY}`,
+    `${NOT_AFTER_MONTH}(?!${AMBIGUOUS_WORD} (?:${EVERY}|monthly) )${DAYS} ${MONTHLY}`,
   ),
   createMonthRuleMatcher(
     'every, then days of the month: "every first Monday of the month"',

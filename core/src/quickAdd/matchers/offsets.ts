@@ -47,7 +47,7 @@ export const offsetMatchers: Matcher[] = [
   createDateMatcher({
     name: 'duration after a day: "a week from Friday"',
     keyword: 'days?|weeks?|fortnight|months?',
-    pattern: `(?:in )?(?<duration>(?:a|${CARDINAL}) (?:days?(?= from)|weeks?|fortnight|months?(?= from))) (?:from |(?<=a week )on |(?=to))(?:today|(?<tomorrow>${TOMORROW})|(?<weekday>${WEEKDAY}))`,
+    pattern: `(?:in )?(?<duration>(?:a|${CARDINAL}) (?:days?|weeks?|fortnight|months?)) (?:from |(?<=a week )(?:on )?)(?:today|(?<tomorrow>${TOMORROW})|(?<weekday>${WEEKDAY}))`,
     interpretMatch: (
       { preposition, duration = '', tomorrow, weekday },
       { today, previousWord },
@@ -66,11 +66,11 @@ export const offsetMatchers: Matcher[] = [
     pattern: `(?:(?:on )?(?<leading>${WEEKDAY}) )?in (?<weekCount>${CARDINAL}) weeks?(?: time)?(?: (?:on )?(?<trailing>${WEEKDAY}))?`,
     interpretMatch: ({ leading, trailing, weekCount = '' }, { today }) => {
       const weekday = leading ?? trailing;
-      return weekday
-        ? {
-            parts: { dates: [getDateInWeek(today, parseNumber(weekCount), parseWeekday(weekday))] },
-          }
-        : null;
+      if (weekday === undefined) {
+        return null;
+      }
+      const date = getDateInWeek(today, parseNumber(weekCount), parseWeekday(weekday));
+      return { parts: { dates: [date] } };
     },
   }),
   createDateMatcher({

@@ -24,7 +24,7 @@ function inferRangeStart(start: ClockTime, end: ClockTime): ClockTime {
 export const timeRangeMatcher: Matcher = {
   name: 'time range, due at its start: "3-4pm", "between 2 and 4"',
   field: 'time',
-  keyword: '\\w*-\\w*|to|through|thru|till?|until|between',
+  keyword: '\\w*-\\w*|to|through|thru|till?|until|and|&',
   pattern: `(?:(?<preposition>from|between|at|@) )?(?<start>${TIME})(?:${RANGE_SEPARATOR}| (?<conjunction>and|&) )(?<end>${TIME})`,
   interpretMatch: ({ preposition, conjunction, start = '', end = '' }, context) => {
     const startTime = parseClockTime(start);

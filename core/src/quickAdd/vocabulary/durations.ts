@@ -44,7 +44,7 @@ function parseAmount(text: string): number {
   return text === 'a' || text === 'an' ? 1 : parseNumber(text);
 }
 
-/** Parses a match of `DURATION`. A fraction of a month or day carries into the next smaller unit. */
+/** Parses a match of `DURATION`. A fraction of a month or day carries into the smaller unit. */
 export function parseDuration(text: string): Duration {
   const total: Duration = { monthCount: 0, dayCount: 0, elapsedMs: 0 };
   for (const [, amountText = '', unitText, half] of text.matchAll(TERM_PATTERN)) {

@@ -43,6 +43,12 @@ textarea {
   field-sizing: content;
 }
 
+/* A phone keeps the layout of a covered screen. Without it, FlashList mounts every row. */
+#phone [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* In a wide window the body is the phone, so that modals, which attach to it, stay inside it. */
 @media (min-width: 820px) {
   html {

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { buildSchedule } from '../../../dev/testing/taskFixtures';
-import { formatRecurrenceText } from './recurrenceText';
+import { formatRecurrenceText, formatShortRecurrenceText } from './recurrenceText';
 
 describe('formatRecurrenceText', () => {
   it.each([
@@ -27,5 +27,18 @@ describe('formatRecurrenceText', () => {
     ['FREQ=DAILY;UNTIL=20270301T225959Z', 'Daily, until 1 Mar 2027'],
   ])('formats %s, due on Tuesday 12 January, as "%s"', (rrule, expectedText) => {
     expect(formatRecurrenceText(buildSchedule('2027-01-12T20:00', { rrule }))).toBe(expectedText);
+  });
+});
+
+describe('formatShortRecurrenceText', () => {
+  it.each([
+    [null, null],
+    ['FREQ=DAILY;BYDAY=MO,TU,WE,TH,FR', 'Weekdays'],
+    ['FREQ=WEEKLY;BYDAY=TU;COUNT=5', 'Weekly'],
+    ['FREQ=MONTHLY;INTERVAL=2', 'Every 2 months'],
+  ])('formats %s as %s', (rrule, expectedText) => {
+    expect(formatShortRecurrenceText(buildSchedule('2027-01-12T20:00', { rrule }))).toBe(
+      expectedText,
+    );
   });
 });

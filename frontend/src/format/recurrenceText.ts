@@ -75,16 +75,22 @@ export function formatDaySelection({ weekdays, weekdayOrdinals, monthDays }: Day
   return `the ${joinWords(ordinals)} ${findWeekdayGroup(weekdays)?.noun ?? formatWeekdays(weekdays)}`;
 }
 
-function formatPattern(recurrence: Recurrence): string {
-  const { frequency, interval, weekdays, month } = recurrence;
+function formatPeriod({ frequency, interval }: Recurrence): string {
   const { adverb, unit } = FREQUENCY_TEXTS[frequency];
-  const period = interval === 1 ? adverb : `Every ${interval} ${unit}s`;
+  return interval === 1 ? adverb : `Every ${interval} ${unit}s`;
+}
+
+function findWeeklyGroupText({ frequency, interval, weekdays }: Recurrence): string | undefined {
+  return frequency === 'weekly' && interval === 1
+    ? findWeekdayGroup(weekdays)?.weeklyText
+    : undefined;
+}
+
+function formatPattern(recurrence: Recurrence): string {
+  const { frequency, month } = recurrence;
+  const period = formatPeriod(recurrence);
   if (frequency === 'daily') {
     return period;
-  }
-  const weekdayGroup = findWeekdayGroup(weekdays);
-  if (frequency === 'weekly' && interval === 1 && weekdayGroup) {
-    return weekdayGroup.weeklyText;
   }
   const days = formatDaySelection(recurrence);
   return month === null ? `${period} on ${days}` : `${period} on ${days} of ${formatMonth(month)}`;
@@ -103,7 +109,13 @@ export function formatRecurrenceText(schedule: Schedule): string {
   if (recurrence === null) {
     return 'Never';
   }
-  const pattern = formatPattern(recurrence);
+  const pattern = findWeeklyGroupText(recurrence) ?? formatPattern(recurrence);
   const end = formatEnd(recurrence);
   return end === null ? pattern : `${pattern}, ${end}`;
+}
+
+/** "Weekdays", "Weekly" or "Every 2 months", for a list row. Null for a one-off. */
+export function formatShortRecurrenceText(schedule: Schedule): string | null {
+  const recurrence = readRecurrence(schedule);
+  return recurrence && (findWeeklyGroupText(recurrence) ?? formatPeriod(recurrence));
 }

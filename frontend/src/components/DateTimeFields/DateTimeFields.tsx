@@ -17,13 +17,23 @@ import { TimeField } from './TimeField';
 
 const TIME_PRESETS = ['09:00', '12:00', '18:00', '20:00'];
 
+/** Returns today, tomorrow, and the starts of the coming weekend and week if they are later. */
 function listDatePresets(today: string): { label: string; date: string }[] {
-  const laterDates = [SATURDAY, MONDAY].map(weekday => findWeekdayDate(addDays(today, 2), weekday));
+  const tomorrow = addDays(today, 1);
+  const laterDates = [SATURDAY, MONDAY]
+    .map(weekday => findWeekdayDate(tomorrow, weekday))
+    .filter(date => date !== tomorrow)
+    .sort();
   return [
     { label: 'Today', date: today },
-    { label: 'Tomorrow', date: addDays(today, 1) },
-    ...laterDates.sort().map(date => ({ label: formatLocalDate(date, 'ddd'), date })),
+    { label: 'Tomorrow', date: tomorrow },
+    ...laterDates.map(date => ({ label: formatLocalDate(date, 'ddd'), date })),
   ];
+}
+
+/** "18:00" or "6 PM". */
+function formatTimePreset(localTime: string, uses24HourClock: boolean): string {
+  return formatLocalTime(localTime, uses24HourClock).replace(':00 ', ' ');
 }
 
 interface DateTimeFieldsProps {
@@ -57,7 +67,7 @@ export function DateTimeFields({ value, onChange }: DateTimeFieldsProps): ReactE
           {TIME_PRESETS.map(time => (
             <Chip
               key={time}
-              label={formatLocalTime(time, uses24HourClock)}
+              label={formatTimePreset(time, uses24HourClock)}
               isSelected={time === value.time}
               onPress={() => setTime(time)}
             />

@@ -4,6 +4,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 
+import { formatDay } from '../../format/dateTimeText';
 import { formatRecurrenceText } from '../../format/recurrenceText';
 import { formatShortTime } from '../../format/shortTimeText';
 import { formatTimezoneName } from '../../format/timezoneText';
@@ -17,17 +18,19 @@ import { QuietHoursNote } from '../QuietHoursNote/QuietHoursNote';
 
 function DueNotes({ schedule, level }: { schedule: DueSchedule; level: Level }): ReactElement {
   const clock = useClock();
-  const dueText = formatShortTime(schedule.dueAt, clock);
   return (
     <>
       {schedule.tz !== clock.timezone && (
         <InlineNote
           icon={Globe}
-          text={`This is ${formatTimezoneName(schedule.tz)} time. Here, that's ${dueText}.`}
+          text={`This is ${formatTimezoneName(schedule.tz)} time. Here, that's ${formatShortTime(schedule.dueAt, clock)}.`}
         />
       )}
       {schedule.rrule !== null && (
-        <InlineNote icon={Repeat} text={`${formatRecurrenceText(schedule)}, from ${dueText}.`} />
+        <InlineNote
+          icon={Repeat}
+          text={`${formatRecurrenceText(schedule)}. Next: ${formatDay(schedule.dueAt, clock)}.`}
+        />
       )}
       {Date.parse(schedule.dueAt) <= clock.nowMs && (
         <InlineNote icon={TriangleAlert} isWarning text="That time has already passed." />

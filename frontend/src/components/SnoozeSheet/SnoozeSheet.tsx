@@ -13,6 +13,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClock } from '../../hooks/useClock';
 import { useServices } from '../../hooks/useServices';
 import { useTaskActions } from '../../hooks/useTaskActions';
+import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppText } from '../AppText/AppText';
 import { DateTimeFields } from '../DateTimeFields/DateTimeFields';
 import { useFutureDateTime } from '../DateTimeSheet/useFutureDateTime';
@@ -22,6 +23,7 @@ import { InlineNote } from '../InlineNote/InlineNote';
 import { PillButton } from '../PillButton/PillButton';
 import { QuietHoursNote } from '../QuietHoursNote/QuietHoursNote';
 import { Sheet } from '../Sheet/Sheet';
+import { buildStyles } from './SnoozeSheet.styles';
 
 const PRESETS = [
   { durationMs: 10 * MINUTE_MS, icon: Timer },
@@ -50,6 +52,7 @@ interface SnoozeSheetProps {
 }
 
 export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
+  const styles = useThemedStyles(buildStyles);
   const { platform } = useServices();
   const clock = useClock();
   const { snoozeTask } = useTaskActions();
@@ -86,7 +89,7 @@ export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
       <AppText isMuted numberOfLines={2}>
         {task.title}
       </AppText>
-      <View>
+      <View style={styles.choices}>
         {PRESETS.map(({ durationMs, icon }) => {
           const previewTimestamp = toTimestamp(clock.nowMs + durationMs);
           return (
@@ -99,7 +102,9 @@ export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
                   snoozeAndClose(toTimestamp(platform.clock.getNow().getTime() + durationMs))
                 }
               />
-              <SnoozeNote task={task} snoozeUntil={previewTimestamp} />
+              <View style={styles.presetNote}>
+                <SnoozeNote task={task} snoozeUntil={previewTimestamp} />
+              </View>
             </View>
           );
         })}

@@ -34,6 +34,6 @@ export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'
       </ScreenFrame>
     );
   }
-  // A notification can change the route's params, and one task's edits must not reach another.
+  // The key keeps one task's edits from reaching another if the route's params change.
   return <OccurrenceEditor key={task.id} task={task} occurrences={occurrences} />;
 }

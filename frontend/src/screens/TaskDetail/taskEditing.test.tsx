@@ -72,6 +72,18 @@ describe('the task form', () => {
     expect(listUpdates(device)).toEqual([{ title: 'Water the ferns' }, { headsUpMin: 30 }]);
   });
 
+  it('shows a later change to a field that it saved', async () => {
+    const device = await renderTaskDetail();
+    await pressButton(/^Due/);
+    await pressButton('Tomorrow');
+    await pressButton('Done');
+
+    const schedule = buildSchedule('2027-01-12T09:00');
+    await act(() => device.services.taskEditor.updateTask(readTasks(device)[0], { schedule }));
+
+    expect(screen.getByRole('button', { name: /^Due/ })).toHaveTextContent(/Tue 12 Jan, 09:00/);
+  });
+
   it('sends nothing for a sheet in which nothing changed', async () => {
     const device = await renderTaskDetail({ rrule: 'FREQ=WEEKLY' });
 

@@ -49,6 +49,14 @@ describe('setText', () => {
     expect(getDraft(setText(input, 'call Mum at 7', context)).localDueTime).toBe('19:00');
   });
 
+  it('replaces a picked date when the rule is retyped', () => {
+    const input = setOverrides(createInput('bins every Tuesday'), { date: '2027-01-13' });
+
+    expect(getDraft(setText(input, 'bins every Friday', context)).rrule).toBe(
+      'FREQ=WEEKLY;BYDAY=FR',
+    );
+  });
+
   it('keeps a field ignored while the text names it', () => {
     const input = clearFields(createInput('call Mum tomorrow'), ['date'], context);
 

@@ -56,6 +56,10 @@ export function setText(
   const retypedFields = [...values.keys()].filter(
     field => values.get(field) !== previousValues.get(field),
   );
+  if (retypedFields.includes('recurrence')) {
+    // A picked date would move the new rule back to its own day.
+    retypedFields.push('date');
+  }
   const ignoredFields = input.ignoredFields.filter(field => values.has(field));
   return unsetOverrides({ ...input, text, ignoredFields }, retypedFields);
 }
@@ -86,7 +90,7 @@ export function setDue(
   const isTimeChanged = due.time !== draft.localDueTime;
   const isDateChanged = !hasDueTime(draft) || due.date !== getLocalDue(draft).date;
   return setOverrides(input, {
-    date: isDateChanged || isTimeChanged ? due.date : overrides.date,
+    date: isDateChanged ? due.date : overrides.date,
     time: isTimeChanged ? due.time : overrides.time,
     rrule: overrides.rrule && movedRule,
   });

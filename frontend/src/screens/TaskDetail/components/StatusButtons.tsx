@@ -21,11 +21,10 @@ export function StatusButtons({ task, actions }: StatusButtonsProps): ReactEleme
   const { nowMs } = useClock();
   const { reopenTask } = useTaskActions();
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
-  const completeButton = {
-    label: task.status === 'missed' ? 'Complete late' : 'Complete',
-    icon: Check,
-    onPress: actions.completeTask,
-  };
+  const completeButton =
+    task.status === 'missed'
+      ? { label: 'Complete late', onPress: actions.completeTask }
+      : { label: 'Complete', icon: Check, onPress: actions.completeTask };
 
   function openSnoozeSheet(): void {
     Keyboard.dismiss();

@@ -2,6 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 
 import { ConfirmationDialog } from '../../../components/ConfirmationDialog/ConfirmationDialog';
+import { findDraftErrorText } from '../../../components/TaskForm/draftErrorTexts';
 import type { AutosavedForm } from '../hooks/useAutosavedForm';
 
 /**
@@ -29,7 +30,7 @@ export function UnsavedEditsGuard({ editor }: { editor: AutosavedForm }): ReactE
     blockedAction && (
       <ConfirmationDialog
         title="Leave without saving?"
-        message="Your changes couldn't be saved as they are."
+        message={`Your changes aren't saved yet. ${findDraftErrorText(editor.form.getValues()) ?? editor.saveErrorText ?? ''}`}
         choices={[{ label: 'Discard changes', onChoose: () => discardAndDispatch(blockedAction) }]}
         cancelLabel="Keep editing"
         onClose={() => setBlockedAction(null)}

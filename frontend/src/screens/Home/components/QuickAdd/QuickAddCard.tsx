@@ -1,5 +1,6 @@
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 
@@ -36,7 +37,13 @@ export function QuickAddCard(): ReactElement {
           onSubmitEditing={() => (hasText ? quickAdd.saveTask() : Keyboard.dismiss())}
           style={styles.input}
         />
-        {!hasText && (
+        {hasText ? (
+          <RoundButton
+            icon={X}
+            accessibilityLabel="Clear text"
+            onPress={() => quickAdd.setText('')}
+          />
+        ) : (
           <RoundButton
             icon={Plus}
             variant="filled"

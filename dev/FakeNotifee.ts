@@ -18,7 +18,7 @@ import {
   SET_AND_ALLOW_WHILE_IDLE,
 } from '../frontend/src/services/alerts/notifeeEnums';
 import { FakeHeadlessTask } from './FakeHeadlessTask';
-import { FakeNotifeeSettings } from './FakeNotifeeSettings';
+import { FakeNotifeeSettings, type PresentedNotification } from './FakeNotifeeSettings';
 import type { FakePermissions } from './FakePermissions';
 import { FakeScheduler } from './FakeScheduler';
 
@@ -33,25 +33,6 @@ interface PendingTrigger {
   /** The device's timezone when the trigger was created. */
   timezone: string;
   isForceStopped: boolean;
-}
-
-/** A notification as the user sees and hears it. */
-export interface PresentedNotification {
-  notification: Notification;
-  instantMs: number;
-  title: string;
-  body: string;
-  /** Null if it is silent. */
-  sound: string | null;
-  actions: { id: string; title: string }[];
-}
-
-function renderHtml(html: string): string {
-  return html
-    .replace(/<[^>]*>/g, '')
-    .replaceAll('&lt;', '<')
-    .replaceAll('&gt;', '>')
-    .replaceAll('&amp;', '&');
 }
 
 /** Notifee and the OS behind it, with their limits and failure modes. */
@@ -181,36 +162,6 @@ export class FakeNotifee extends FakeNotifeeSettings implements Notifications {
     return timezone === currentTimezone
       ? trigger.timestamp
       : toInstantMs(toWallClockMs(trigger.timestamp, timezone), currentTimezone);
-  }
-
-  private presentNotification(
-    notification: Notification,
-    instantMs: number,
-  ): PresentedNotification {
-    const { title = '', body = '', android, ios } = notification;
-    const { isSilentMode } = this.permissions;
-    if (this.os === 'android') {
-      const sound = isSilentMode
-        ? null
-        : (this.channelById.get(android?.channelId ?? '')?.sound ?? null);
-      const actions =
-        android?.actions?.map(action => ({ id: action.pressAction.id, title: action.title })) ?? [];
-      return {
-        notification,
-        instantMs,
-        title: renderHtml(title),
-        body: renderHtml(body),
-        sound,
-        actions,
-      };
-    }
-    const isCritical =
-      ios?.critical &&
-      ios.interruptionLevel === 'critical' &&
-      this.permissions.isGranted('criticalAlerts');
-    const sound = isSilentMode && !isCritical ? null : (ios?.sound?.replace('.wav', '') ?? null);
-    const actions = this.categories.find(({ id }) => id === ios?.categoryId)?.actions ?? [];
-    return { notification, instantMs, title, body, sound, actions };
   }
 
   private deliverNotification(notification: Notification): void {

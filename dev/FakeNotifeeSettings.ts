@@ -3,6 +3,7 @@ import type {
   IOSNotificationCategory,
   IOSNotificationPermissions,
   NativeAndroidChannel,
+  Notification,
   NotificationSettings,
 } from '@notifee/react-native';
 
@@ -12,7 +13,26 @@ import type { FakePermissions } from './FakePermissions';
 /** The values of both `AuthorizationStatus` and `IOSNotificationSetting`. */
 const SETTING_BY_STATUS = { unavailable: -1, notDetermined: -1, denied: 0, granted: 1 };
 
-/** The part of `FakeNotifee` that holds channels, categories and permissions. */
+/** A notification as the user sees and hears it. */
+export interface PresentedNotification {
+  notification: Notification;
+  instantMs: number;
+  title: string;
+  body: string;
+  /** Null if it is silent. */
+  sound: string | null;
+  actions: { id: string; title: string }[];
+}
+
+function renderHtml(html: string): string {
+  return html
+    .replace(/<[^>]*>/g, '')
+    .replaceAll('&lt;', '<')
+    .replaceAll('&gt;', '>')
+    .replaceAll('&amp;', '&');
+}
+
+/** The part of `FakeNotifee` that holds channels, categories and permissions, and applies them. */
 export class FakeNotifeeSettings {
   protected readonly os: PlatformServices['os'];
   protected readonly permissions: FakePermissions;
@@ -75,5 +95,35 @@ export class FakeNotifeeSettings {
 
   openAppSettings(): Promise<void> {
     return this.permissions.openPage('app');
+  }
+
+  protected presentNotification(
+    notification: Notification,
+    instantMs: number,
+  ): PresentedNotification {
+    const { title = '', body = '', android, ios } = notification;
+    const { isSilentMode } = this.permissions;
+    if (this.os === 'android') {
+      const sound = isSilentMode
+        ? null
+        : (this.channelById.get(android?.channelId ?? '')?.sound ?? null);
+      const actions =
+        android?.actions?.map(action => ({ id: action.pressAction.id, title: action.title })) ?? [];
+      return {
+        notification,
+        instantMs,
+        title: renderHtml(title),
+        body: renderHtml(body),
+        sound,
+        actions,
+      };
+    }
+    const isCritical =
+      ios?.critical &&
+      ios.interruptionLevel === 'critical' &&
+      this.permissions.isGranted('criticalAlerts');
+    const sound = isSilentMode && !isCritical ? null : (ios?.sound?.replace('.wav', '') ?? null);
+    const actions = this.categories.find(({ id }) => id === ios?.categoryId)?.actions ?? [];
+    return { notification, instantMs, title, body, sound, actions };
   }
 }

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 
 import type { Alarm } from '../../frontend/src/platform/alarm';
 import type { FakeAlertPlatform } from '../fakeAlertPlatform';
-import type { PresentedNotification } from '../FakeNotifee';
+import type { PresentedNotification } from '../FakeNotifeeSettings';
 import './alertPanel.css';
 
 const REFRESH_INTERVAL_MS = 250;

@@ -49,11 +49,14 @@ export async function advanceDeviceBy(device: TestDevice, durationMs: number) {
   } while (device.platform.clock.runNextTimer(endMs));
 }
 
+export function resolveDeviceTime({ platform }: TestDevice, localTime: string) {
+  return resolveLocal(toLocalDateTime(localTime), platform.clock.timezone);
+}
+
 /** Moves the device's clock to `localTime` and lets the app react to everything on the way. */
 export function advanceDeviceTo(device: TestDevice, localTime: string) {
-  const { clock } = device.platform;
-  const endMs = Date.parse(resolveLocal(toLocalDateTime(localTime), clock.timezone));
-  return advanceDeviceBy(device, endMs - clock.getNow().getTime());
+  const endMs = Date.parse(resolveDeviceTime(device, localTime));
+  return advanceDeviceBy(device, endMs - device.platform.clock.getNow().getTime());
 }
 
 /** Creates a firm task with a 15-minute heads-up and a 10-minute nudge interval. */

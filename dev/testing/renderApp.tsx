@@ -13,9 +13,15 @@ export function startDevice(options: SignedInDeviceOptions = {}) {
   return startSignedInDevice(server, { os: Platform.OS, ...options });
 }
 
+/** FlashList updates its state one animation frame after it mounts. */
+export function flushAnimationFrame() {
+  return act(() => new Promise(resolve => requestAnimationFrame(resolve)));
+}
+
 export async function renderApp(device: TestDevice) {
   render(<DuebellApp services={device.services} />);
   await act(async () => undefined);
+  await flushAnimationFrame();
 }
 
 export async function renderSignedInApp(options: SignedInDeviceOptions = {}) {
@@ -28,6 +34,7 @@ export async function renderSignedInApp(options: SignedInDeviceOptions = {}) {
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name, disabled: false });
   await act(async () => fireEvent.press(control));
+  await flushAnimationFrame();
 }
 
 export function pressButton(name: string | RegExp) {

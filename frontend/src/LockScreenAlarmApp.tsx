@@ -12,7 +12,7 @@ function LockScreenAlarm(): ReactElement | null {
   if (hasLoadFailed) {
     return <LoadFailureScreen />;
   }
-  return alarm ? <AlarmScreen key={alarm.taskId} alarm={alarm} /> : null;
+  return alarm ? <AlarmScreen alarm={alarm} /> : null;
 }
 
 /** The root of Android's lock-screen activity. It must expose nothing but the ringing alarm. */

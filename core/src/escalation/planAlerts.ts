@@ -1,17 +1,16 @@
 import type { Task } from '../schemas';
-import { DAY_MS } from '../time';
+import { createCandidatePool, listLaterOccurrences, type CandidatePool } from './candidatePool';
 import {
   findNextCandidate,
   findNextLeadingCandidate,
   isNudgeOrAlarm,
   iterateRoundRobin,
   iterateSoonestFirst,
-  listLeadingCandidates,
   sortByFireTime,
   type Candidate,
 } from './candidates';
 import { toOccurrenceAlert, type OccurrenceAlert } from './occurrenceAlerts';
-import { listOpenOccurrences, type Occurrence, type PlanContext } from './occurrences';
+import { listOpenOccurrences, type PlanContext } from './occurrences';
 import type { EscalationKind } from './timeline';
 
 /** The share of `maxAlertCount` that later due alerts get before repeated nudges get any. */
@@ -36,30 +35,6 @@ export interface PlanOptions extends PlanContext {
   maxAlertCount: number;
 }
 
-interface CandidatePool {
-  nowMs: number;
-  /** The leading alerts, soonest first, of the occurrences that are overdue or due within 24 hours. */
-  imminentCandidates: Candidate[];
-  /** The first occurrence of each series that is due after that. */
-  laterOccurrences: Occurrence[];
-}
-
-function createCandidatePool(openOccurrences: Occurrence[], nowMs: number): CandidatePool {
-  const imminentCandidates: Candidate[] = [];
-  const laterOccurrences: Occurrence[] = [];
-  for (const openOccurrence of openOccurrences) {
-    let occurrence: Occurrence | null = openOccurrence;
-    while (occurrence && Date.parse(occurrence.task.dueAt) <= nowMs + DAY_MS) {
-      imminentCandidates.push(...listLeadingCandidates(occurrence, nowMs));
-      occurrence = occurrence.getSuccessor();
-    }
-    if (occurrence) {
-      laterOccurrences.push(occurrence);
-    }
-  }
-  return { nowMs, imminentCandidates: sortByFireTime(imminentCandidates), laterOccurrences };
-}
-
 function isDueOrAlarm({ alert }: Candidate): boolean {
   return alert.kind === 'due' || alert.kind === 'alarm';
 }
@@ -71,7 +46,7 @@ function getAlertId({ occurrence, alert }: Candidate): string {
 /** Yields up to `maxCount` due alerts and first alarms of the later occurrences, soonest first. */
 function* iterateLaterDueAlerts(pool: CandidatePool, maxCount: number): Generator<Candidate> {
   const candidates = iterateSoonestFirst(
-    pool.laterOccurrences,
+    listLaterOccurrences(pool),
     pool.nowMs,
     findNextLeadingCandidate,
   );
@@ -89,12 +64,12 @@ function* iterateLaterDueAlerts(pool: CandidatePool, maxCount: number): Generato
 
 /** Yields every alert, the most important first. The last group repeats some earlier alerts. */
 function* iterateByPriority(pool: CandidatePool, maxAlertCount: number): Generator<Candidate> {
-  const { nowMs, imminentCandidates, laterOccurrences } = pool;
+  const { nowMs, imminentCandidates } = pool;
   yield* imminentCandidates.filter(isDueOrAlarm);
   yield* imminentCandidates.filter(candidate => !isDueOrAlarm(candidate));
   yield* iterateLaterDueAlerts(pool, Math.floor(maxAlertCount * LATER_DUE_ALERT_SHARE));
   yield* iterateRoundRobin(imminentCandidates.filter(isNudgeOrAlarm));
-  yield* iterateSoonestFirst(laterOccurrences, nowMs, findNextCandidate);
+  yield* iterateSoonestFirst(listLaterOccurrences(pool), nowMs, findNextCandidate);
 }
 
 /** Returns up to `maxAlertCount` distinct alerts, the most important first. */
@@ -119,14 +94,17 @@ function findFirstOmittedDueAlert(
     return candidate.alert.announcesDue && !selectedIds.has(getAlertId(candidate));
   }
 
-  const omitted = pool.imminentCandidates.filter(isOmitted);
-  for (const candidate of iterateLaterDueAlerts(pool, Infinity)) {
-    if (isOmitted(candidate)) {
-      omitted.push(candidate);
-      break;
+  const imminent = pool.imminentCandidates.find(isOmitted);
+  if (imminent && imminent.alert.fireMs <= pool.horizonMs) {
+    return imminent;
+  }
+  // A snooze or quiet hours can move an imminent alert past a later one.
+  for (const later of iterateLaterDueAlerts(pool, Infinity)) {
+    if (isOmitted(later)) {
+      return imminent && imminent.alert.fireMs <= later.alert.fireMs ? imminent : later;
     }
   }
-  return sortByFireTime(omitted)[0];
+  return imminent;
 }
 
 function toPlannedAlert(candidate: Candidate): PlannedAlert {

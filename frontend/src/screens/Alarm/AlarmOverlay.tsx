@@ -20,7 +20,7 @@ export function AlarmOverlay(): ReactElement | null {
   if (!isRinging) {
     return null;
   }
-  const screen = <AlarmScreen key={alarm.taskId} alarm={alarm} />;
+  const screen = <AlarmScreen alarm={alarm} />;
   // iOS does not present a Modal while a sibling Modal is open.
   return Platform.OS === 'ios' ? (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>{screen}</FullWindowOverlay>

@@ -7,19 +7,24 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText/AppText';
 import { ALARM_COLORS } from '../../constants/alarmColors';
 import { formatDayAndTime, formatTime, getDayOffset } from '../../format/dateTimeText';
-import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useClock } from '../../hooks/useClock';
-import { useServices } from '../../hooks/useServices';
 import type { RingingAlarm } from '../../redux/slices/alertsSlice';
 import type { ClockReading } from '../../redux/slices/clockSlice';
-import type { AlertButton } from '../../services/alerts/alertActions';
 import { formatOverdueText } from '../../services/alerts/alertText';
+import { SNOOZE_ACTION_MIN } from '../../services/alerts/notificationChannels';
 import { TRIAL_TASK_ID } from '../../services/alerts/trialAlarm';
 import { styles } from './AlarmScreen.styles';
 import { AlarmButton } from './components/AlarmButton';
 import { PulsingAlarmIcon } from './components/PulsingAlarmIcon';
+import { useAlarmAnswer } from './useAlarmAnswer';
 
 const MAX_DISPLAY_TITLE_LENGTH = 30;
+
+const BUTTONS = [
+  { button: 'done', label: 'Done', variant: 'filled', icon: Check },
+  { button: 'snooze', label: `Snooze ${SNOOZE_ACTION_MIN} min`, variant: 'tinted' },
+  { button: 'open', label: 'Open', variant: 'plain' },
+] as const;
 
 function formatAlarmTexts(
   alarm: RingingAlarm,
@@ -41,21 +46,9 @@ function formatAlarmTexts(
 }
 
 export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
-  const { alerts, platform, reportError } = useServices();
   const insets = useSafeAreaInsets();
   const { status, detail } = formatAlarmTexts(alarm, useClock());
-  const { errorText, runAction } = useAsyncAction();
-
-  function answerAlarm(button: AlertButton): void {
-    runAction(async () => {
-      // Android's lock-screen activity ends with the alarm, so it has to ask for the unlock first.
-      if (button === 'open') {
-        await platform.alarm.openApp().catch(reportError);
-      }
-      await alerts.answerAlert(alarm, button);
-    });
-  }
-
+  const { answerAlarm, isPending, errorText } = useAlarmAnswer(alarm);
   return (
     <View
       role="alertdialog"
@@ -67,6 +60,7 @@ export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
         <PulsingAlarmIcon />
         <AppText
           role="heading"
+          numberOfLines={3}
           variant={alarm.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
           color={ALARM_COLORS.text}
           style={styles.text}
@@ -92,14 +86,14 @@ export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
             {errorText}
           </AppText>
         )}
-        <AlarmButton
-          label="Done"
-          variant="filled"
-          icon={Check}
-          onPress={() => answerAlarm('done')}
-        />
-        <AlarmButton label="Snooze 10 min" variant="tinted" onPress={() => answerAlarm('snooze')} />
-        <AlarmButton label="Open" variant="plain" onPress={() => answerAlarm('open')} />
+        {BUTTONS.map(({ button, ...buttonProps }) => (
+          <AlarmButton
+            key={button}
+            {...buttonProps}
+            isDisabled={isPending}
+            onPress={() => answerAlarm(button)}
+          />
+        ))}
       </View>
     </View>
   );

@@ -17,7 +17,7 @@ import { SET_ALARM_CLOCK, SET_AND_ALLOW_WHILE_IDLE, TIMESTAMP_TRIGGER } from './
 import { getAlertChannel, TASK_ACTIONS, TASK_CATEGORY_ID } from './notificationChannels';
 import { BASE_ANDROID_OPTIONS, encodeNotificationText } from './notificationContent';
 
-/** Notifee throws for a past timestamp, and iOS rounds a timestamp down to the second. */
+/** Notifee throws for a past timestamp, and an alert's time can pass during the replan. */
 const MIN_TRIGGER_DELAY_MS = 2 * SECOND_MS;
 
 const notifiedAlertSchema = alertReferenceSchema.extend({
@@ -99,9 +99,11 @@ export function buildAlertTrigger(
 ): TimestampTrigger {
   // Doze delays every other exact type. Without the permission, notifee drops an exact trigger.
   const type = permissions.exactAlarms === 'granted' ? SET_ALARM_CLOCK : SET_AND_ALLOW_WHILE_IDLE;
+  const fireMs = Math.max(Date.parse(alert.fireAt), now.getTime() + MIN_TRIGGER_DELAY_MS);
   return {
     type: TIMESTAMP_TRIGGER,
-    timestamp: Math.max(Date.parse(alert.fireAt), now.getTime() + MIN_TRIGGER_DELAY_MS),
+    // iOS rounds down to the second, and a replan would repeat an alert that fired early.
+    timestamp: Math.ceil(fireMs / SECOND_MS) * SECOND_MS,
     alarmManager: { type },
   };
 }

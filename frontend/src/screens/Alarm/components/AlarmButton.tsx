@@ -10,6 +10,7 @@ interface AlarmButtonProps {
   label: string;
   variant: 'filled' | 'tinted' | 'plain';
   icon?: LucideIcon;
+  isDisabled: boolean;
   onPress: () => void;
 }
 
@@ -17,6 +18,7 @@ export function AlarmButton({
   label,
   variant,
   icon: Icon,
+  isDisabled,
   onPress,
 }: AlarmButtonProps): ReactElement {
   const isFilled = variant === 'filled';
@@ -24,6 +26,7 @@ export function AlarmButton({
   return (
     <TouchTarget
       aria-label={label}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >

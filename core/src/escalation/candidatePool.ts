@@ -1,0 +1,45 @@
+import { DAY_MS, HOUR_MS } from '../time';
+import { listLeadingCandidates, sortByFireTime, type Candidate } from './candidates';
+import type { Occurrence } from './occurrences';
+
+/** A day less the largest DST shift. */
+const MIN_OCCURRENCE_INTERVAL_MS = DAY_MS - 2 * HOUR_MS;
+
+/** What a plan selects from. An occurrence that is due by `horizonMs` is imminent. */
+export interface CandidatePool {
+  nowMs: number;
+  horizonMs: number;
+  openOccurrences: Occurrence[];
+  /** The leading alerts of the imminent occurrences, soonest first. */
+  imminentCandidates: Candidate[];
+}
+
+function listImminentOccurrences(occurrence: Occurrence, horizonMs: number): Occurrence[] {
+  const dueMs = Date.parse(occurrence.task.dueAt);
+  if (dueMs > horizonMs) {
+    return [];
+  }
+  // Projecting a successor is the most expensive step, so it is skipped if it cannot be imminent.
+  const successor =
+    dueMs + MIN_OCCURRENCE_INTERVAL_MS <= horizonMs ? occurrence.getSuccessor() : null;
+  return successor ? [occurrence, ...listImminentOccurrences(successor, horizonMs)] : [occurrence];
+}
+
+export function createCandidatePool(openOccurrences: Occurrence[], nowMs: number): CandidatePool {
+  const horizonMs = nowMs + DAY_MS;
+  const candidates = openOccurrences
+    .flatMap(occurrence => listImminentOccurrences(occurrence, horizonMs))
+    .flatMap(occurrence => listLeadingCandidates(occurrence, nowMs));
+  return { nowMs, horizonMs, openOccurrences, imminentCandidates: sortByFireTime(candidates) };
+}
+
+/** Returns the first occurrence of each series that is not imminent. */
+export function listLaterOccurrences({ openOccurrences, horizonMs }: CandidatePool): Occurrence[] {
+  return openOccurrences.flatMap(openOccurrence => {
+    let occurrence: Occurrence | null = openOccurrence;
+    while (occurrence && Date.parse(occurrence.task.dueAt) <= horizonMs) {
+      occurrence = occurrence.getSuccessor();
+    }
+    return occurrence ?? [];
+  });
+}

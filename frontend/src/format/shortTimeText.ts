@@ -15,7 +15,8 @@ const MAX_WEEKDAY_OFFSET = 6;
 /** "18:00", "tomorrow 09:00", "Tue 09:00" or "Tue 19 Jan, 09:00", for use inside a sentence. */
 export function formatShortTime(timestamp: string, clock: ClockReading): string {
   const dayOffset = getDayOffset(timestamp, clock);
-  const time = formatTime(timestamp, clock);
+  // A no-break space keeps "PM" on the line of its time.
+  const time = formatTime(timestamp, clock).replace(' ', '\u00a0');
   if (dayOffset === 0) {
     return time;
   }

@@ -36,7 +36,9 @@ describe('formatTaskRowText on Thursday 2027-01-07 at 10:15', () => {
   });
 
   it('follows the 12-hour setting of the device', () => {
-    expect(formatRow({}, { clock: { ...CLOCK, uses24HourClock: false } }).timeText).toBe('6:00 PM');
+    expect(formatRow({}, { clock: { ...CLOCK, uses24HourClock: false } }).timeText).toBe(
+      '6:00\u00a0PM',
+    );
   });
 
   it('labels a task without a due time', () => {

@@ -2,7 +2,7 @@ import { findNextAlert, isActiveTask, MINUTE_MS, type Settings, type Task } from
 
 import type { ClockReading } from '../redux/slices/clockSlice';
 import { formatDuration, getDayOffset } from './dateTimeText';
-import { formatRecurrenceText } from './recurrenceText';
+import { formatShortRecurrenceText } from './recurrenceText';
 import { formatShortTime } from './shortTimeText';
 
 /** A later alert is shown as a time of day, which does not change each minute. */
@@ -76,7 +76,7 @@ export function formatTaskRowText(task: Task, context: TaskRowContext): TaskRowT
     isLate,
     alertText:
       formatSnoozeText(task, clock) ?? (isLate ? formatNextAlertText(task, context) : null),
-    recurrenceText: task.rrule === null ? null : formatRecurrenceText(task),
+    recurrenceText: formatShortRecurrenceText(task),
     assignerText: isAssigned && creatorName !== null ? `from ${creatorName}` : null,
   };
 }

@@ -45,9 +45,7 @@ function formatCompletionText(task: Task, clock: ClockReading): string {
 }
 
 function formatSnoozeText(snoozeUntil: string | null, clock: ClockReading): string {
-  return snoozeUntil
-    ? `Reminder snoozed until ${formatShortTime(snoozeUntil, clock)}`
-    : 'Snooze cancelled';
+  return snoozeUntil ? `Snoozed until ${formatShortTime(snoozeUntil, clock)}` : 'Snooze cancelled';
 }
 
 function createTaskActions({ store, taskEditor }: AppServices): TaskActions {

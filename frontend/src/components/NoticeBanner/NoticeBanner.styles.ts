@@ -4,13 +4,16 @@ import { defineStyles } from '../../hooks/useThemedStyles';
 export const buildStyles = defineStyles(() => ({
   banner: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: 12,
+    justifyContent: 'flex-end',
+    columnGap: 12,
     paddingHorizontal: 16,
     paddingVertical: 4,
     borderRadius: CARD_RADIUS,
   },
+  // With large text, an action that leaves less than this `flexBasis` wraps below the message.
+  content: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', alignItems: 'center', gap: 12 },
   message: { flex: 1, marginVertical: 8 },
-  action: { maxWidth: '35%' },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

@@ -27,12 +27,14 @@ export function NoticeBanner({
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={[styles.banner, { backgroundColor: colors.background }]}>
-      <Icon size={20} color={colors.text} />
-      <AppText aria-live="polite" variant="detail" color={colors.text} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.content}>
+        <Icon size={20} color={colors.text} />
+        <AppText aria-live="polite" variant="detail" color={colors.text} style={styles.message}>
+          {message}
+        </AppText>
+      </View>
       {action && (
-        <TouchTarget onPress={() => action.onPress()} style={styles.action}>
+        <TouchTarget onPress={() => action.onPress()}>
           <AppText variant="detailStrong" color={colors.text} style={styles.actionLabel}>
             {action.label}
           </AppText>

@@ -39,7 +39,7 @@ async function checkRow() {
   await screen.findByRole('button', { name: 'Undo' });
 }
 
-async function renderMissedTask() {
+function renderMissedTask() {
   return renderOfflineApp([buildSchedule('2027-01-06T09:00')]);
 }
 
@@ -188,6 +188,31 @@ describe('a missed task', () => {
     await performRowAction(TITLE, 'Dismiss');
 
     await pressButton('Undo');
+
+    expect(listSectionTitles()).toEqual(['Overdue']);
+  });
+});
+
+describe('a swipe to the left', () => {
+  function fireSwipeEvent(eventName: 'swipeableOpenStartDrag' | 'swipeableWillOpen') {
+    return act(async () => fireEvent(getTaskRow(TITLE), eventName, 'left'));
+  }
+
+  it('dismisses a missed task', async () => {
+    await renderMissedTask();
+
+    await fireSwipeEvent('swipeableOpenStartDrag');
+    await fireSwipeEvent('swipeableWillOpen');
+
+    expect(listSectionTitles()).toEqual([]);
+  });
+
+  it('does not dismiss a task that became missed during the swipe', async () => {
+    const device = await renderOfflineApp([buildSchedule('2027-01-06T10:16')]);
+
+    await fireSwipeEvent('swipeableOpenStartDrag');
+    await advanceClock(device, '2027-01-07T10:16');
+    await fireSwipeEvent('swipeableWillOpen');
 
     expect(listSectionTitles()).toEqual(['Overdue']);
   });

@@ -14,6 +14,9 @@ import { selectSettings } from '../../../../redux/selectors/accountSelectors';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { buildStyles } from './GreetingRow.styles';
 
+/** The header does not scroll, so larger text would leave too little room for the list. */
+const MAX_HEADER_FONT_SCALE = 1.3;
+
 function formatGreeting(displayName: string | null): string {
   const firstName = displayName?.split(/\s/)[0];
   return firstName ? `Hi, ${firstName}` : 'Hi there';
@@ -27,7 +30,7 @@ export function GreetingRow(): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="detail" style={styles.date}>
+        <AppText variant="detail" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.date}>
           {formatLocalDate(today, 'dddd D MMMM')}
         </AppText>
         <AppText
@@ -35,7 +38,8 @@ export function GreetingRow(): ReactElement {
           variant="title"
           numberOfLines={1}
           adjustsFontSizeToFit
-          minimumFontScale={0.7}
+          minimumFontScale={0.6}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
           style={styles.greeting}
         >
           {formatGreeting(displayName)}

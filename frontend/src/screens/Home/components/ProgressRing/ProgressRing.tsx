@@ -13,9 +13,16 @@ import {
 } from '../../../../redux/selectors/homeSelectors';
 import { buildStyles, RING_SIZE } from './ProgressRing.styles';
 
-const STROKE_WIDTH = 4;
+const STROKE_WIDTH = 3.5;
 const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = {
+  cx: RING_SIZE / 2,
+  cy: RING_SIZE / 2,
+  r: RADIUS,
+  fill: 'none',
+  strokeWidth: STROKE_WIDTH,
+};
 const MAX_FRACTION_LENGTH = 4;
 
 /** "1/4", or a percentage if the fraction does not fit in the ring. */
@@ -43,22 +50,19 @@ export function ProgressRing(): ReactElement | null {
       aria-label={`${doneCount} of ${totalCount} done today`}
       style={styles.ring}
     >
-      {doneCount > 0 && (
-        <View style={styles.arc}>
-          <Svg width={RING_SIZE} height={RING_SIZE}>
+      <View style={styles.arc}>
+        <Svg width={RING_SIZE} height={RING_SIZE}>
+          <Circle {...CIRCLE_PROPS} stroke={palette.border} />
+          {doneCount > 0 && (
             <Circle
-              cx={RING_SIZE / 2}
-              cy={RING_SIZE / 2}
-              r={RADIUS}
-              fill="none"
+              {...CIRCLE_PROPS}
               stroke={palette.accent}
-              strokeWidth={STROKE_WIDTH}
               strokeLinecap="round"
               strokeDasharray={[(CIRCUMFERENCE * doneCount) / totalCount, CIRCUMFERENCE]}
             />
-          </Svg>
-        </View>
-      )}
+          )}
+        </Svg>
+      </View>
       {remainingCount === 0 ? (
         <Check size={20} strokeWidth={3} color={palette.onHeader} />
       ) : (

@@ -1,4 +1,10 @@
+const path = require('node:path');
+
 const releaseConfig = require('../../frontend/metro.config');
 
-// A debug build requests /index.bundle, which Metro resolves against projectRoot.
-module.exports = { ...releaseConfig, projectRoot: __dirname };
+module.exports = {
+  ...releaseConfig,
+  // A debug build requests /index.bundle, which Metro resolves against projectRoot.
+  projectRoot: __dirname,
+  watchFolders: [...releaseConfig.watchFolders, path.resolve(__dirname, '..')],
+};

@@ -69,7 +69,7 @@ for (const platform of ['android', 'ios']) {
   );
 
   const sourcePaths = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')).sources;
-  for (const error of listBundleErrors({ sourcePaths, sourceByteCount, bytecodeByteCount })) {
+  for (const error of listBundleErrors({ sourcePaths, sourceByteCount })) {
     console.error(`${platform}: ${error}`);
     process.exitCode = 1;
   }

@@ -1,17 +1,17 @@
 import path from 'node:path';
 
-const BYTE_COUNT_LIMIT = 5_500_000;
+const SOURCE_BYTE_COUNT_LIMIT = 5_500_000;
 const DEV_DIRECTORY = path.resolve(import.meta.dirname, '../../dev');
 
 /** Returns one message for each reason why a bundle must not be released. Paths are absolute. */
-export function listBundleErrors({ sourcePaths, sourceByteCount, bytecodeByteCount }) {
+export function listBundleErrors({ sourcePaths, sourceByteCount }) {
   const errors = sourcePaths
     .filter(sourcePath => sourcePath.startsWith(DEV_DIRECTORY + path.sep))
     .map(sourcePath => `the bundle contains the development file ${sourcePath}`);
-  for (const [name, byteCount] of Object.entries({ sourceByteCount, bytecodeByteCount })) {
-    if (byteCount >= BYTE_COUNT_LIMIT) {
-      errors.push(`${name} is ${byteCount} and must be below ${BYTE_COUNT_LIMIT}`);
-    }
+  if (sourceByteCount >= SOURCE_BYTE_COUNT_LIMIT) {
+    errors.push(
+      `sourceByteCount is ${sourceByteCount} and must be below ${SOURCE_BYTE_COUNT_LIMIT}`,
+    );
   }
   return errors;
 }

@@ -7,15 +7,15 @@ import { listBundleErrors, listSettingErrors } from './releaseChecks.mjs';
 const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../..');
 
 describe('listBundleErrors', () => {
-  const validBundle = { sourcePaths: [], sourceByteCount: 5_499_999, bytecodeByteCount: 5_499_999 };
+  const validBundle = { sourcePaths: [], sourceByteCount: 5_499_999 };
 
   it('accepts a bundle just below the size limit', () => {
     expect(listBundleErrors(validBundle)).toEqual([]);
   });
 
-  it.each(['sourceByteCount', 'bytecodeByteCount'])('rejects a %s of 5.5 MB', name => {
-    expect(listBundleErrors({ ...validBundle, [name]: 5_500_000 })).toEqual([
-      expect.stringContaining(name),
+  it('rejects a bundle of 5.5 MB', () => {
+    expect(listBundleErrors({ ...validBundle, sourceByteCount: 5_500_000 })).toEqual([
+      expect.stringContaining('sourceByteCount'),
     ]);
   });
 

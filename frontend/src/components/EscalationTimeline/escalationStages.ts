@@ -1,6 +1,6 @@
 import { MIN_NUDGE_MIN, MINUTE_MS, type Level, type OccurrenceAlert } from '@duebell/core';
 
-export interface EscalationStage {
+interface EscalationStage {
   kind: OccurrenceAlert['kind'] | 'lateNudge';
   label: string;
   fireAt: string;

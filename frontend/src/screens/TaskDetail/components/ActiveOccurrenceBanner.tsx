@@ -28,7 +28,7 @@ export function ActiveOccurrenceBanner({
       message={
         isProjected
           ? `The one before (${dueText}) is still open. Changing or completing this one marks it missed.`
-          : `Next in this series: ${dueText}.`
+          : `The current repeat: ${dueText}.`
       }
       action={{
         label: 'Open it',

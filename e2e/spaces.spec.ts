@@ -57,6 +57,6 @@ test('acceptance check 7: the assigner gets a push and a done event', async ({
   await assigneePage.getByRole('checkbox', { name: 'pay rent' }).click();
 
   const doneText = /Noor \w+ finished “pay rent”/;
-  await expect(page.getByRole('region', { name: 'Delivered alerts' })).toContainText(doneText);
   await expect(page.locator('#phone')).toContainText(doneText);
+  await expect(page.getByRole('region', { name: 'Delivered alerts' })).toContainText(doneText);
 });

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, storedTimestampSchema, timestampSchema } from './primitives';
+import { createTextSchema, idSchema, storedTimestampSchema } from './primitives';
 import { taskDraftSchema, taskSchema } from './task';
 
 export const MAX_SPACE_NAME_LENGTH = 60;

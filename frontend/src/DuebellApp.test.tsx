@@ -16,6 +16,7 @@ import {
   renderOfflineDevice,
   tapLatestNotification,
 } from '../../dev/testing/renderedAlerts';
+import { selectCurrentTasks } from './redux/selectors/taskSelectors';
 import { showSharedNotification } from './services/alerts/sharedNotification';
 
 describe('escalation', () => {
@@ -72,7 +73,8 @@ describe('escalation', () => {
     }
 
     expect(listDueDeliveryTimes(device)).toEqual(['2027-03-27T08:00', '2027-03-28T08:00']);
-    expect(device.listTasks().map(({ status }) => status)).toEqual(['done', 'done', 'open']);
+    const statuses = selectCurrentTasks(device.getState()).map(({ status }) => status);
+    expect(statuses).toEqual(['done', 'done', 'open']);
   });
 });
 

@@ -9,10 +9,9 @@ import * as taskSummaryModule from '../TaskRow/TaskSummary';
 
 const TASK_COUNT = 2_000;
 
-/** Their objects are rebuilt from the queue at each edit, and the missed one at each clock tick. */
+/** Their objects are rebuilt from the queue at each edit. */
 const UNSYNCED_DRAFTS = [
   { title: 'Late', ...buildSchedule('2027-01-07T09:50') },
-  { title: 'Missed one', ...buildSchedule('2027-01-05T09:00') },
   { title: 'Due at noon', ...buildSchedule('2027-01-07T12:00') },
 ];
 
@@ -30,6 +29,8 @@ async function renderLongList() {
   const tasks = Array.from({ length: TASK_COUNT }, (_, index) =>
     buildTask({ title: `Task ${index}` }),
   );
+  // An open task past its deadline becomes a new missed object at each clock tick.
+  tasks.push(buildTask({ title: 'Past its deadline', ...buildSchedule('2027-01-05T09:00') }));
   const outcome = { user: account.user, cursor: taskQueue.cursor, tasks };
   await act(async () =>
     device.services.store.dispatch(

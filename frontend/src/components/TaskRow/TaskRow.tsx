@@ -3,7 +3,6 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 
 import { formatTaskRowText, type TaskRowText } from '../../format/taskRowText';

@@ -298,7 +298,7 @@ describe('sync states', () => {
     await renderApp(device);
     expect(screen.queryByText(TITLE)).toBeNull();
 
-    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
 
     expect(await screen.findByText(TITLE)).toBeOnTheScreen();
   });

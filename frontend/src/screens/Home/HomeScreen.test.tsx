@@ -5,6 +5,7 @@ import { DeviceEventEmitter, Dimensions, RefreshControl } from 'react-native';
 
 import { createUserClient } from '../../../../dev/testing/httpClient';
 import {
+  flushAnimationFrame,
   pressButton,
   pressControl,
   renderApp,
@@ -299,8 +300,9 @@ describe('sync states', () => {
     expect(screen.queryByText(TITLE)).toBeNull();
 
     await act(async () => fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh'));
+    await flushAnimationFrame();
 
-    expect(await screen.findByText(TITLE)).toBeOnTheScreen();
+    expect(screen.getByText(TITLE)).toBeOnTheScreen();
   });
 });
 

@@ -24,7 +24,7 @@ const processes: ServerProcess[] = [];
 const urls: string[] = [];
 let requestCount = 0;
 
-/** Sends each request to the next address in turn, including that of the killed process. */
+/** Sends each request to the next running process in turn. */
 const loadBalancer = {
   clock: systemClock,
   get url() {
@@ -40,6 +40,11 @@ async function startProcess() {
   await server.waitUntilListening();
   urls.push(server.url);
   return server;
+}
+
+async function killProcess(server: ServerProcess) {
+  await server.sendSignal('SIGKILL');
+  urls.splice(urls.indexOf(server.url), 1);
 }
 
 async function selectIds(query: string) {
@@ -89,7 +94,7 @@ async function runScenario() {
   const load = await startAssignmentLoad(loadBalancer, USER_PAIR_COUNT);
   await load.waitForCompletions(COMPLETIONS_PER_PHASE);
 
-  await killedProcess.sendSignal('SIGKILL');
+  await killProcess(killedProcess);
   await load.waitForCompletions(COMPLETIONS_PER_PHASE);
   const replacementProcess = await startProcess();
 

@@ -1,4 +1,5 @@
 import { DAY_MS } from '@duebell/core';
+import Fastify from 'fastify';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createAgentClient } from '../../../dev/testing/agentClient';
@@ -6,6 +7,7 @@ import { createUserClient } from '../../../dev/testing/httpClient';
 import { setUpTestServer } from '../../../dev/testing/setUpTestServer';
 import { connectSocket } from '../../../dev/testing/socketClient';
 import { buildCreateMutation } from '../../../dev/testing/taskFixtures';
+import { createSocketServer } from './socketServer';
 
 // Requests go to one server and sockets to the other. They share only the database.
 const requestServer = await setUpTestServer();
@@ -85,5 +87,14 @@ describe('a socket on another server', () => {
     await phone.delete('/account', phone.credential);
 
     await expect.poll(() => tablet.socket.connected).toBe(false);
+  });
+});
+
+describe('createSocketServer', () => {
+  it('lets the app close while the adapter is still connecting', async () => {
+    const app = Fastify();
+    createSocketServer(app, requestServer.databaseUrl);
+
+    await expect(app.close()).resolves.toBeUndefined();
   });
 });

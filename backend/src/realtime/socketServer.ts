@@ -11,6 +11,7 @@ import { RequestError } from '../errors';
 import { socketIoAttachments } from './tables';
 
 const ADAPTER_CONNECTION_COUNT = 4;
+const CLOSE_RETRY_INTERVAL_MS = 100;
 /** Clients send only their handshake. */
 const MAX_MESSAGE_BYTE_COUNT = 4_096;
 
@@ -47,6 +48,14 @@ function reconnectSocketsAfterOutage(io: Server, pool: Pool): void {
   });
 }
 
+async function closeAdapter(io: Server, pool: Pool): Promise<void> {
+  await io.sockets.adapter.close();
+  // `close` does not release a LISTEN client that is still connecting, and the pool waits for it.
+  const retryTimer = setInterval(() => io.sockets.adapter.close(), CLOSE_RETRY_INTERVAL_MS);
+  await pool.end();
+  clearInterval(retryTimer);
+}
+
 export function createSocketServer(app: FastifyInstance, databaseUrl: string): Server {
   const pool = createAdapterPool(databaseUrl, app.log);
   const io = new Server(app.server, {
@@ -62,10 +71,7 @@ export function createSocketServer(app: FastifyInstance, databaseUrl: string): S
   app.addHook('preClose', async () => {
     io.engine.close();
   });
-  app.addHook('onClose', async () => {
-    await io.sockets.adapter.close();
-    await pool.end();
-  });
+  app.addHook('onClose', () => closeAdapter(io, pool));
   return io;
 }
 

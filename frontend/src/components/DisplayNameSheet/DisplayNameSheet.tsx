@@ -5,10 +5,10 @@ import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useServices } from '../../hooks/useServices';
 import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { selectSettings } from '../../redux/selectors/accountSelectors';
+import { AppText } from '../AppText/AppText';
 import { PillButton } from '../PillButton/PillButton';
 import { Sheet } from '../Sheet/Sheet';
 import { TextField } from '../TextField/TextField';
-import { AppText } from '../AppText/AppText';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { settingsEditor } = useServices();

@@ -7,7 +7,6 @@ import UserRound from 'lucide-react-native/icons/user-round';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { DisplayNameSheet } from '../../../components/DisplayNameSheet/DisplayNameSheet';
 import { FieldGroup } from '../../../components/FieldGroup/FieldGroup';
 import { FieldRow } from '../../../components/FieldRow/FieldRow';
 import { PillButton } from '../../../components/PillButton/PillButton';
@@ -19,6 +18,7 @@ import { useStackNavigation } from '../../../hooks/useStackNavigation';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { selectSettings } from '../../../redux/selectors/accountSelectors';
 import { exportAccount } from '../../../services/account/exportAccount';
+import { DisplayNameSheet } from './DisplayNameSheet';
 import { SignOutDialog } from './SignOutDialog';
 
 function ExportRow(): ReactElement {

@@ -1,14 +1,14 @@
 import { displayNameSchema, MAX_DISPLAY_NAME_LENGTH } from '@duebell/core';
 import { useState, type ReactElement } from 'react';
 
-import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useServices } from '../../hooks/useServices';
-import { useStoreSelector } from '../../hooks/useStoreSelector';
-import { selectSettings } from '../../redux/selectors/accountSelectors';
-import { AppText } from '../AppText/AppText';
-import { PillButton } from '../PillButton/PillButton';
-import { Sheet } from '../Sheet/Sheet';
-import { TextField } from '../TextField/TextField';
+import { AppText } from '../../../components/AppText/AppText';
+import { PillButton } from '../../../components/PillButton/PillButton';
+import { Sheet } from '../../../components/Sheet/Sheet';
+import { TextField } from '../../../components/TextField/TextField';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
+import { useServices } from '../../../hooks/useServices';
+import { useStoreSelector } from '../../../hooks/useStoreSelector';
+import { selectSettings } from '../../../redux/selectors/accountSelectors';
 
 export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { settingsEditor } = useServices();

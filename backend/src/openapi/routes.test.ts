@@ -33,6 +33,12 @@ describe('GET /openapi.json', () => {
     });
   });
 
+  it('describes no request body for completing a task', async () => {
+    const paths = await getPaths();
+
+    expect(paths['/tasks/{id}/complete'].post).not.toHaveProperty('requestBody');
+  });
+
   it('describes the status filter as an optional list', async () => {
     const paths = await getPaths();
 

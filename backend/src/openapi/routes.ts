@@ -2,6 +2,8 @@ import swagger from '@fastify/swagger';
 import type { FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
+import { emptyBodySchema } from '../tasks/requestSchemas';
+
 /**
  * Serves `/openapi.json`, which describes the routes that have an `agentScope`. Call it before
  * those routes are registered.
@@ -19,8 +21,10 @@ export async function registerOpenApi(app: FastifyInstance): Promise<void> {
     },
     transform: document => {
       const { agentScope } = document.route.config ?? {};
+      // @fastify/swagger marks each body that it describes as required.
+      const body = document.schema?.body === emptyBodySchema ? undefined : document.schema?.body;
       const schema = agentScope
-        ? { ...document.schema, security: [{ agentToken: [agentScope] }] }
+        ? { ...document.schema, body, security: [{ agentToken: [agentScope] }] }
         : { hide: true };
       return jsonSchemaTransform({ ...document, schema });
     },

@@ -48,6 +48,7 @@ describe('POST /tasks with fields', () => {
       escalationStep: 0,
       completedAt: null,
       missedAt: null,
+      dismissedAt: null,
       createdVia: 'app',
       updatedAt: TEST_NOW,
       warnings: [expect.objectContaining({ code: 'no_due_time' })],

@@ -15,7 +15,8 @@ const cursorSchema = z.tuple([timestampSchema.or(z.literal(NO_DUE_TIME)), idSche
 
 const TASK_POSITION = sql`(${DUE_SORT_KEY}, ${tasks.id})`;
 const CURSOR_POSITION = sql`(${sql.placeholder('cursorDueAt')}, ${sql.placeholder('cursorId')})`;
-const TEXT_PATTERN = sql`${sql.placeholder('textPattern')}`;
+/** The ICU collation folds non-ASCII letters whatever the locale of the database. */
+const TEXT_PATTERN = sql`${sql.placeholder('textPattern')} COLLATE "und-x-icu"`;
 
 interface Filter {
   appliesTo(query: TaskQuery): boolean;

@@ -2,7 +2,12 @@ import { describe, expect, it } from 'vitest';
 
 import { createUserClient } from '../../../dev/testing/httpClient';
 import { setUpTestServer } from '../../../dev/testing/setUpTestServer';
-import { buildDraft, buildMutation, resolveLocal } from '../../../dev/testing/taskFixtures';
+import {
+  buildDraft,
+  buildMutation,
+  resolveLocal,
+  TEST_NOW,
+} from '../../../dev/testing/taskFixtures';
 
 const server = await setUpTestServer();
 
@@ -89,6 +94,27 @@ describe('GET /tasks', () => {
     ]);
 
     expect(await listTitles({ text })).toEqual([expectedTitle]);
+  });
+
+  it.each([
+    ['ärztin', 'Ärztin anrufen'],
+    ['МОЛОКО', 'Купить молоко'],
+    ['ΟΔΌΣ', 'Οδός Ερμού'],
+  ])('ignores case beyond ASCII to find %s in "%s"', async (text, title) => {
+    const { listTitles } = await createUserWithTasks([{ title }, { title: 'Other' }]);
+
+    expect(await listTitles({ text })).toEqual([title]);
+  });
+
+  it('sets dismissedAt to missedAt for a skipped occurrence', async () => {
+    const { client, tasks, getPage } = await createUserWithTasks([
+      buildDraft({ rrule: 'FREQ=DAILY' }),
+    ]);
+    await client.syncMutations([buildMutation('skip', tasks[0])]);
+
+    const page = await getPage('status=missed');
+
+    expect(page.tasks).toMatchObject([{ missedAt: TEST_NOW, dismissedAt: TEST_NOW }]);
   });
 
   it("omits another user's tasks", async () => {

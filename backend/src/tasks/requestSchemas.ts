@@ -23,6 +23,9 @@ export const taskReferenceSchema = z.strictObject({
   id: idSchema.describe('The id of one task. Each occurrence of a recurring task has its own.'),
 });
 
+/** Refuses every field, and accepts the `{}` that some clients send with each POST. */
+export const emptyBodySchema = z.strictObject({}).nullish();
+
 export const taskQuerySchema = z.strictObject({
   status: z.array(taskStatusSchema).min(1).optional().describe('Only tasks with these statuses.'),
   dueFrom: timestampSchema.optional().describe('Only tasks due at or after this time.'),

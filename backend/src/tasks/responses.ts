@@ -48,6 +48,7 @@ export function toTaskResponse(task: Task, now: Date): TaskResponse {
     escalationStep: getEscalationStep(task, now),
     completedAt: task.completedAt,
     missedAt: task.missedAt,
+    dismissedAt: task.dismissedAt,
     createdVia: task.createdVia,
     updatedAt: task.updatedAt,
   };

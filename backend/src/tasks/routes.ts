@@ -12,7 +12,12 @@ import {
   toAgentCaller,
   type TaskCaller,
 } from './apiService';
-import { createTaskRequestSchema, taskQuerySchema, taskReferenceSchema } from './requestSchemas';
+import {
+  createTaskRequestSchema,
+  emptyBodySchema,
+  taskQuerySchema,
+  taskReferenceSchema,
+} from './requestSchemas';
 import { completedTaskSchema, createdTaskSchema } from './responses';
 
 /** Accepts both `status=open,done` and `status=open&status=done`. */
@@ -88,7 +93,7 @@ export const registerTaskRoutes: RoutePlugin = async (app, { context }) => {
         operationId: 'completeTask',
         summary: 'Mark a task done',
         params: taskReferenceSchema,
-        body: z.strictObject({}).nullish(),
+        body: emptyBodySchema,
         response: {
           200: completedTaskSchema.describe(
             'The task. Only its id and status without the read scope.',

@@ -6,12 +6,14 @@ import { taskSchema } from './task';
 export const taskResponseSchema = taskSchema
   .omit({
     occurrenceIndex: true,
-    dismissedAt: true,
     deletedAt: true,
     hasUserChanges: true,
     fieldUpdatedAt: true,
   })
   .extend({
+    dismissedAt: taskSchema.shape.dismissedAt.describe(
+      'When the user removed a missed task from their list. Equals missedAt if they skipped it.',
+    ),
     escalationStep: z.int().min(0).max(3).describe('0 heads-up, 1 due, 2 nudges, 3 alarm.'),
   });
 export type TaskResponse = z.infer<typeof taskResponseSchema>;

@@ -1,9 +1,9 @@
-import { findNextMatcher, getPatternRegExp, listWordMatchers } from './matcherIndex';
+import { getPatternRegExp, listCandidateMatchers } from './matcherIndex';
 import type { Phrase, ReferenceTime } from './types';
 import { getWordAfter, getWordBefore, type Word } from './words';
 
-/** Replaces each claimed word. No pattern matches it, and `splitWords` never returns it. */
-const CLAIMED_WORD = ',';
+/** Replaces each character of a claimed phrase. No pattern matches it, and no word contains it. */
+const MASK = ',';
 
 function countSpaces(text: string, endOffset: number): number {
   let spaceCount = 0;
@@ -13,40 +13,41 @@ function countSpaces(text: string, endOffset: number): number {
   return spaceCount;
 }
 
+function maskRange(text: string, startOffset: number, endOffset: number): string {
+  return text.slice(0, startOffset) + MASK.repeat(endOffset - startOffset) + text.slice(endOffset);
+}
+
 /** Runs the matcher table over `words`. Returns phrases that do not overlap, in text order. */
 export function findPhrases(words: Word[], { nowMs, timezone, today }: ReferenceTime): Phrase[] {
   const phrases: Phrase[] = [];
-  let searchText = words.reduce((text, word) => `${text}${word.text} `, ' ');
-  const wordMatchers = words.map(word => listWordMatchers(word.text));
+  const text = ` ${words.map(word => word.text).join(' ')} `;
+  let maskedText = text;
 
-  let current = findNextMatcher(wordMatchers, null);
-  while (current !== null) {
-    const { matcher } = current;
-    const regExp = getPatternRegExp(current);
+  for (const entry of listCandidateMatchers(words)) {
+    const { matcher } = entry;
+    const regExp = getPatternRegExp(entry);
     regExp.lastIndex = 0;
-    for (let match = regExp.exec(searchText); match !== null; match = regExp.exec(searchText)) {
-      const startIndex = countSpaces(searchText, match.index);
-      const endIndex = countSpaces(searchText, regExp.lastIndex);
+    for (let match = regExp.exec(maskedText); match !== null; match = regExp.exec(maskedText)) {
+      const startIndex = countSpaces(text, match.index);
+      const endIndex = countSpaces(text, regExp.lastIndex);
       const interpretation = matcher.interpretMatch(match.groups ?? {}, {
         nowMs,
         timezone,
         today,
         previousWord: getWordBefore(words, { startIndex, endIndex }),
         nextWord: getWordAfter(words, { startIndex, endIndex }),
-        isAfterPhrase: searchText.endsWith(CLAIMED_WORD, match.index),
+        textBefore: text.slice(0, match.index + 1),
+        textAfter: text.slice(regExp.lastIndex),
+        isAfterPhrase: maskedText.endsWith(MASK, match.index),
       });
       if (interpretation !== null) {
         const { parts, requires, field = matcher.field, confidence = 'high' } = interpretation;
         phrases.push({ startIndex, endIndex, parts, requires, field, confidence });
-        wordMatchers.fill([], startIndex, endIndex);
-        const claimedWords = ` ${CLAIMED_WORD}`.repeat(endIndex - startIndex);
-        searchText =
-          searchText.slice(0, match.index) + claimedWords + searchText.slice(regExp.lastIndex);
+        maskedText = maskRange(maskedText, match.index + 1, regExp.lastIndex);
       }
       // A rejected match can contain a valid one that starts at its second word.
       regExp.lastIndex = match.index + 1;
     }
-    current = findNextMatcher(wordMatchers, current);
   }
   return phrases.sort((a, b) => a.startIndex - b.startIndex);
 }

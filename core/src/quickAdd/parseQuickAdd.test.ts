@@ -62,6 +62,15 @@ describe('title', () => {
     'move sofa to the 2nd floor',
     'midnight snack ideas',
     'notes from Monday',
+    'print in 3D',
+    'hand in 3 month report',
+    'check in 2 hours before the flight',
+    'everyday moisturiser',
+    "plan Ava's 5th",
+    'meet at 5th and Main',
+    'look at 3 phone cases',
+    'print Friday pay slip',
+    'book Friday night cinema tickets',
   ])('keeps all of "%s", which has no schedule', text => {
     expect(parseText(text)).toMatchObject({ title: text, dueAt: null, unsupportedPhrases: [] });
   });
@@ -73,6 +82,9 @@ describe('title', () => {
     ['movie night Friday', 'movie night'],
     ['weekly call Friday', 'weekly call'],
     ['book table for 4 tomorrow', 'book table for 4'],
+    ['book table for 6 tomorrow morning', 'book table for 6'],
+    ['buy 12 tomorrow morning', 'buy 12'],
+    ['pay Al 7.50 tomorrow', 'pay Al 7.50'],
     ['put the heating on tomorrow', 'put the heating on'],
     ['stop by tomorrow', 'stop by'],
     ['watch “The Day After Tomorrow” Friday', 'watch “The Day After Tomorrow”'],
@@ -83,6 +95,24 @@ describe('title', () => {
       rrule: null,
     });
   });
+
+  it.each([
+    ['call plumber Monday morning kitchen leak', 'call plumber kitchen leak'],
+    ['dentist Monday morning take insurance card', 'dentist take insurance card'],
+    ['call bank Monday ask about fees', 'call bank ask about fees'],
+  ])('omits the date between the two clauses of "%s"', (text, expectedTitle) => {
+    expect(parseText(text)).toMatchObject({
+      title: expectedTitle,
+      dueAt: '2027-01-11T08:00:00.000Z',
+    });
+  });
+
+  it.each(['read chapter 9', 'cook for 6', 'watch Toy Story 3'])(
+    'keeps the number in "%s tonight"',
+    title => {
+      expect(parseText(`${title} tonight`)).toMatchObject({ title, localDueTime: '20:00' });
+    },
+  );
 
   it('is empty when the text has only a schedule', () => {
     expect(parseText('tomorrow at 5').title).toBe('');

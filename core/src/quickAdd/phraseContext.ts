@@ -42,12 +42,15 @@ export function isAtClauseEnd(group: PhraseGroup, words: Word[]): boolean {
   return !/^[a-z]/.test(nextWord) || CLAUSE_STARTERS.has(nextWord) || DETERMINERS.has(nextWord);
 }
 
+function countTitleWordsBefore(group: PhraseGroup, words: Word[]): number {
+  const leadingWords = words.slice(0, group.startIndex);
+  return leadingWords.filter(word => !isSymbol(word) && !REQUEST_WORDS.has(word.text)).length;
+}
+
 /** True if `group` comes before the whole title, as in "Monday dentist". */
 export function isBeforeTitle(group: PhraseGroup, words: Word[]): boolean {
-  const leadingWords = words.slice(0, group.startIndex);
   return (
-    leadingWords.every(word => isSymbol(word) || REQUEST_WORDS.has(word.text)) &&
-    !COMPOUND_NOUNS.has(getWordAfter(words, group))
+    countTitleWordsBefore(group, words) === 0 && !COMPOUND_NOUNS.has(getWordAfter(words, group))
   );
 }
 
@@ -57,6 +60,16 @@ function isBeforeCommand(group: PhraseGroup, words: Word[]): boolean {
     group.trailingWordCount >= 2 &&
     TASK_VERBS.has(getWordAfter(words, group)) &&
     !CLAUSE_STARTERS.has(words[group.endIndex + 1]?.text ?? '')
+  );
+}
+
+/** True for "call plumber Monday morning kitchen leak", but not "book Friday night tickets". */
+function isBetweenClauses(group: PhraseGroup, words: Word[]): boolean {
+  return (
+    group.phrases.filter(phrase => phrase.confidence !== 'low').length >= 2 &&
+    group.trailingWordCount >= 2 &&
+    !COMPOUND_NOUNS.has(getWordAfter(words, group)) &&
+    (countTitleWordsBefore(group, words) >= 2 || isBeforeCommand(group, words))
   );
 }
 
@@ -80,5 +93,9 @@ export function isSchedulePhrase(phrase: Phrase, group: PhraseGroup, words: Word
   if (phrase.confidence === 'low' && phrase.endIndex === group.endIndex) {
     return isBeforeTitle(group, words) && isBeforeCommand(group, words);
   }
-  return isBeforeTitle(group, words) || group.phrases.some(other => other.confidence === 'high');
+  return (
+    isBeforeTitle(group, words) ||
+    isBetweenClauses(group, words) ||
+    group.phrases.some(other => other.confidence === 'high')
+  );
 }

@@ -71,6 +71,10 @@ export interface MatchContext extends ReferenceTime {
   previousWord: string;
   /** Empty at the end of the text and before punctuation. */
   nextWord: string;
+  /** All words before the match, claimed or not, with a space around each. */
+  textBefore: string;
+  /** All words after the match, in the same form. */
+  textAfter: string;
   /** True if an earlier matcher claimed the previous word. */
   isAfterPhrase: boolean;
 }

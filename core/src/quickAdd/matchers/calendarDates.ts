@@ -68,6 +68,24 @@ function interpretNumericDate(
   };
 }
 
+function interpretMonthDay(
+  { preposition, nextMonth, on, weekday, the, day = '' }: MatchGroups,
+  { today, previousWord }: MatchContext,
+): Interpretation | null {
+  const hasPrefix = Boolean(on || weekday || nextMonth || (preposition && preposition !== 'for'));
+  const isBare = !hasPrefix && !the && previousWord !== 'due';
+  // Excludes "Friday first thing".
+  if (!/^\d/.test(day) && !(hasPrefix && the)) {
+    return null;
+  }
+  // Excludes "Ava's 5th", "her 21st" and "at 5th and Main".
+  if (isBare && /'s$|^(?:his|her|at|in)$/.test(previousWord)) {
+    return null;
+  }
+  const dates = listMonthDayDates(nextMonth ? getMonthStart(today, 1) : today, parseNumber(day));
+  return { parts: { dates }, confidence: isBare ? 'low' : 'medium' };
+}
+
 /** Returns the first two matches of `rule` from `startDate` on. */
 function listRuleDates(rule: Recurrence, startDate: DateMs): DateMs[] {
   if (!isValidRecurrence(rule)) {
@@ -128,22 +146,9 @@ export const calendarDateMatchers: Matcher[] = [
     },
   }),
   createDateMatcher({
-    name: 'day of the month: "on the 1st", "Friday 15th"',
+    name: 'day of the month: "on the 1st", "Friday 15th", "20th"',
     keyword: ORDINAL,
     pattern: `(?<nextMonth>next month )?${PREFIX}(?<the>the )?(?<day>${ORDINAL})`,
-    interpretMatch: ({ preposition, nextMonth, on, weekday, the, day = '' }, context) => {
-      const hasPrefix = Boolean(
-        on || weekday || nextMonth || (preposition && preposition !== 'for'),
-      );
-      const isInDigits = /^\d/.test(day);
-      // Excludes "Ava's 5th" and "Friday first thing".
-      const isDate = isInDigits
-        ? hasPrefix || the || context.previousWord === 'due'
-        : hasPrefix && the;
-      const startDate = nextMonth ? getMonthStart(context.today, 1) : context.today;
-      return isDate
-        ? { parts: { dates: listMonthDayDates(startDate, parseNumber(day)) }, confidence: 'medium' }
-        : null;
-    },
+    interpretMatch: interpretMonthDay,
   }),
 ];

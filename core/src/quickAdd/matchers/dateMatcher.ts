@@ -1,12 +1,11 @@
 import { MAX_DATE } from '../calendar';
 import type { Interpretation, MatchContext, Matcher } from '../types';
+import { VERBS_WITH_BY } from '../vocabulary/contextWords';
 
 const START_PREPOSITION = '(?:starting|beginning|commencing|as of)(?: from)?';
 const END_PREPOSITION = '(?:(?:up )?until|till?|through|thru|ending)';
 const PREPOSITION = `(?:${START_PREPOSITION}|${END_PREPOSITION}|no later than|by|before|from|for)`;
 const END_PREPOSITION_PATTERN = new RegExp(`^${END_PREPOSITION}$`);
-/** In "stop by tomorrow", "by" belongs to the verb. */
-const VERBS_WITH_BY = ['come', 'drop', 'go', 'pass', 'pop', 'stop', 'swing'];
 
 function applyPreposition(
   date: Interpretation,
@@ -24,7 +23,7 @@ function applyPreposition(
       // In "buy tickets for Friday tomorrow", the other date is the due date.
       return { ...date, confidence: 'low' };
     case 'by':
-      return VERBS_WITH_BY.includes(previousWord) ? null : { ...date, confidence: 'high' };
+      return VERBS_WITH_BY.has(previousWord) ? null : { ...date, confidence: 'high' };
     default:
       return { ...date, confidence: 'high' };
   }

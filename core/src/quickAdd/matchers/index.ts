@@ -1,7 +1,8 @@
 import type { Matcher } from '../types';
 import { BREAKTHROUGH_MARK } from '../words';
+import { bareNumberMatchers, trailingNumberMatcher } from './bareNumbers';
 import { calendarDateMatchers } from './calendarDates';
-import { clockTimeMatchers, trailingNumberMatcher } from './clockTimes';
+import { clockTimeMatchers } from './clockTimes';
 import { dayPeriodMatchers } from './dayPeriods';
 import { intervalRuleMatchers } from './intervalRules';
 import { monthRuleMatchers } from './monthRules';
@@ -32,6 +33,7 @@ export const MATCHERS: Matcher[] = [
   ...calendarDateMatchers,
   ...relativeDateMatchers,
   ...clockTimeMatchers,
+  ...bareNumberMatchers,
   ...dayPeriodMatchers,
   ...seriesEndMatchers,
   trailingNumberMatcher,

@@ -74,7 +74,7 @@ export const intervalRuleMatchers: Matcher[] = [
         return { parts };
       }
       // The other adverbs are also adjectives, as in "weekly report".
-      return { parts, confidence: adverb === 'everyday' ? 'medium' : 'low' };
+      return { parts, confidence: 'low' };
     },
   },
 ];

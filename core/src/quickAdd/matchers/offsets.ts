@@ -8,13 +8,14 @@ import {
   MAX_DATE,
   shiftDate,
 } from '../calendar';
-import type { Duration, Interpretation, Matcher, ReferenceTime } from '../types';
+import type { Duration, Interpretation, MatchContext, Matcher, ReferenceTime } from '../types';
 import { createClockTime } from '../vocabulary/clock';
+import { VERBS_WITH_IN, WORDS_WITH_3D } from '../vocabulary/contextWords';
 import { DURATION, parseDuration } from '../vocabulary/durations';
 import { CARDINAL, parseNumber } from '../vocabulary/numbers';
+import { TOMORROW } from '../vocabulary/relativeDays';
 import { parseWeekday, WEEKDAY } from '../vocabulary/weekdays';
 import { createDateMatcher } from './dateMatcher';
-import { TOMORROW } from './relativeDates';
 
 const APPROXIMATELY = '(?:about|around|approx|roughly|like|exactly|another|the next|~)';
 
@@ -41,6 +42,16 @@ function interpretOffset(durationText: string, reference: ReferenceTime): Interp
   const dates = [getDayStart(wallClock.getTime())];
   const clockTime = createClockTime(wallClock.getUTCHours(), wallClock.getUTCMinutes());
   return { parts: { fixedDueMs, dates, clockTime }, field: 'time' };
+}
+
+/** True for "print in 3D", but not for "follow up in 3d". */
+function isDimension(duration: string, { textBefore }: MatchContext): boolean {
+  return /^[234]d$/.test(duration) && textBefore.split(' ').some(word => WORDS_WITH_3D.has(word));
+}
+
+/** True for "check in 2 hours before the flight", which does not count from now. */
+function isOffsetFromEvent({ previousWord, nextWord }: MatchContext): boolean {
+  return VERBS_WITH_IN.has(previousWord) && /^(?:ahead|before|early|late|prior)$/.test(nextWord);
 }
 
 export const offsetMatchers: Matcher[] = [
@@ -85,11 +96,15 @@ export const offsetMatchers: Matcher[] = [
     // The lookaheads exclude "put in a second load" and "hand in 2 weeks notice".
     pattern: `(?:in|within|after) (?:${APPROXIMATELY} )?(?!a second )(?<duration>${DURATION})(?! (?:notice|of) )(?:'s)?(?: time| or so)?`,
     interpretMatch: ({ duration = '' }, context) => {
-      // A unit of one letter can be another unit: "cut in 2 m lengths".
-      const hasOneLetterUnit = /[\d ][a-z]$/.test(duration);
+      if (isDimension(duration, context) || isOffsetFromEvent(context)) {
+        return null;
+      }
+      // These can describe the next noun: "cut in 2 m lengths", "hand in 3 month report".
+      const canBeAdjective =
+        /[\d ][a-z]$|(?:[2-9]|\d\d)[ -](?:second|minute|hour|day|week|month|year)$/.test(duration);
       return {
         ...interpretOffset(duration, context),
-        confidence: hasOneLetterUnit ? 'medium' : 'high',
+        confidence: canBeAdjective ? 'medium' : 'high',
       };
     },
   }),

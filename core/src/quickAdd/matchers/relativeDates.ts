@@ -10,13 +10,10 @@ import {
 import type { Matcher } from '../types';
 import { DAY_PERIOD, parseDayPeriod } from '../vocabulary/clock';
 import { COMPOUND_NOUNS } from '../vocabulary/contextWords';
+import { TODAY, TOMORROW, TONIGHT } from '../vocabulary/relativeDays';
 import { FRIDAY, MONDAY, parseWeekday, SATURDAY, SUNDAY, WEEKDAY } from '../vocabulary/weekdays';
 import { createDateMatcher } from './dateMatcher';
 
-export const TOMORROW =
-  '(?:tomm?orr?ow|tomm?orr?o|tomor|tomo|tomoz|tmrw?|tmw|tmoro|2morr?ow?|2mrw)';
-const TODAY = '(?:today|tdy|2day)';
-const TONIGHT = '(?:tonight|tonite|2night|2nite)';
 const NEXT = '(?:next|nxt)';
 
 export const relativeDateMatchers: Matcher[] = [

@@ -61,7 +61,7 @@ async function mutateSeries(
 /** Returns `requestedDraft` as it starts for an assignee in `timezone`, who can choose `dueAt`. */
 function getAcceptedDraft(
   requestedDraft: TaskDraft,
-  { now, timezone, dueAt }: { now: Date; timezone: string; dueAt?: string },
+  { now, timezone, dueAt }: { now: Date; timezone: string; dueAt?: string | null },
 ): TaskDraft {
   const draft = moveToTimezone(requestedDraft, timezone);
   const schedule = getInitialSchedule(dueAt ? { ...draft, dueAt, localDueTime: null } : draft, now);
@@ -76,7 +76,7 @@ export function acceptAssignment(
   context: ServiceContext,
   userId: string,
   assignmentId: string,
-  dueAt?: string,
+  dueAt?: string | null,
 ): Promise<Assignment> {
   return runTransaction(context, async transaction => {
     const request = await lockRequest(transaction, userId, assignmentId, 'toUserId');

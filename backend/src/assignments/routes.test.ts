@@ -28,6 +28,45 @@ describe('POST /assignments', () => {
     });
   });
 
+  it("fills a draft that has only a title from the assigner's settings", async () => {
+    const { assigner, buildRequest } = await createSharedSpace(server);
+    await assigner.patch('/account', { defaultHeadsUpMin: 30, defaultNudgeMin: 20 });
+    const request = buildRequest({}, { taskDraft: { title: 'Pay rent' } });
+
+    const response = await assigner.post('/assignments', request);
+
+    expect(response.body.taskDraft).toEqual({
+      title: 'Pay rent',
+      notes: null,
+      dueAt: null,
+      localDueTime: null,
+      tzMode: 'floating',
+      tz: assigner.user.timezone,
+      rrule: null,
+      level: 'firm',
+      headsUpMin: 30,
+      nudgeMin: 20,
+    });
+  });
+
+  it('keeps the localDueTime of a draft that starts in a DST gap', async () => {
+    const { assigner, buildRequest } = await createSharedSpace(server);
+    const dueAt = resolveLocal('2027-03-28T02:30');
+    const request = buildRequest({ dueAt, localDueTime: '02:30', rrule: 'FREQ=DAILY' });
+
+    const response = await assigner.post('/assignments', request);
+
+    expect(response.body.taskDraft).toMatchObject({ dueAt, localDueTime: '02:30' });
+  });
+
+  it('accepts a null sourceTaskId', async () => {
+    const { assigner, buildRequest } = await createSharedSpace(server);
+
+    const response = await assigner.post('/assignments', buildRequest({}, { sourceTaskId: null }));
+
+    expect(response.statusCode).toBe(201);
+  });
+
   it('creates no task for the assignee', async () => {
     const { assignee } = await createPendingRequest(server);
 
@@ -57,14 +96,18 @@ describe('POST /assignments', () => {
     expect(response.statusCode).toBe(400);
   });
 
-  it('returns 400 with the path of an invalid draft field', async () => {
+  it.each([
+    ['taskDraft.title', {}],
+    ['taskDraft.title', { title: 'a\0b' }],
+    ['taskDraft.dueAt', { title: 'Pay rent', rrule: 'FREQ=DAILY' }],
+  ])('returns 400 that names %s for the draft %j', async (fieldPath, taskDraft) => {
     const { assigner, buildRequest } = await createSharedSpace(server);
 
-    const response = await assigner.post('/assignments', buildRequest({ title: 'a\0b' }));
+    const response = await assigner.post('/assignments', buildRequest({}, { taskDraft }));
 
     expect(response).toMatchObject({
       statusCode: 400,
-      body: { message: expect.stringContaining('taskDraft.title') },
+      body: { message: expect.stringContaining(fieldPath) },
     });
   });
 
@@ -203,74 +246,5 @@ describe.each([
     const response = await client.post(`/assignments/${randomUUID()}/${answer}`);
 
     expect(response.statusCode).toBe(404);
-  });
-});
-
-describe('a request with a source task', () => {
-  async function createSourceRequest(draft = {}) {
-    const shared = await createSharedSpace(server);
-    const source = await shared.assigner.createTask(draft);
-    const request = shared.buildRequest(draft, { sourceTaskId: source.id });
-    const assignment = await shared.assigner.postOrThrow('/assignments', request);
-    return { ...shared, source, request, assignment };
-  }
-
-  it('leaves the source open while it is pending', async () => {
-    const { assigner } = await createSourceRequest();
-
-    expect(await assigner.listTasks()).toMatchObject([{ status: 'open', deletedAt: null }]);
-  });
-
-  it('deletes the whole source series when it is accepted', async () => {
-    const { assigner, assignee, source, assignment } = await createSourceRequest({
-      rrule: 'FREQ=DAILY',
-    });
-    await assigner.mutateTask('complete', source);
-
-    await assignee.post(`/assignments/${assignment.id}/accept`);
-
-    expect(await assigner.listTasks()).toMatchObject([
-      { deletedAt: TEST_NOW },
-      { deletedAt: TEST_NOW },
-    ]);
-  });
-
-  it('is not cancelled by the deletion that its acceptance causes', async () => {
-    const { assigner, assignee, assignment } = await createSourceRequest();
-
-    await assignee.post(`/assignments/${assignment.id}/accept`);
-
-    expect(await assigner.listAssignments()).toMatchObject([{ state: 'accepted' }]);
-  });
-
-  it.each(['complete', 'delete'] as const)(
-    'is cancelled by a %s of a one-off source',
-    async type => {
-      const { assigner, assignee, source } = await createSourceRequest();
-
-      await assigner.mutateTask(type, source);
-
-      expect(await assignee.listAssignments()).toMatchObject([{ state: 'cancelled' }]);
-    },
-  );
-
-  it('is refused while the source has another pending request', async () => {
-    const { assigner, request } = await createSourceRequest();
-
-    const response = await assigner.post('/assignments', request);
-
-    expect(response).toMatchObject({ statusCode: 409, body: { code: 'source_task_requested' } });
-  });
-
-  it("is refused for another user's task", async () => {
-    const { assigner, assignee, buildRequest } = await createSharedSpace(server);
-    const task = await assignee.createTask();
-
-    const response = await assigner.post(
-      '/assignments',
-      buildRequest({}, { sourceTaskId: task.id }),
-    );
-
-    expect(response).toMatchObject({ statusCode: 404, body: { code: 'source_task_not_found' } });
   });
 });

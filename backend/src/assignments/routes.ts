@@ -8,7 +8,7 @@ import { listAssignments } from './queries';
 import { createAssignment } from './service';
 
 const paramsSchema = z.object({ id: idSchema });
-const acceptRequestSchema = z.object({ dueAt: timestampSchema.optional() }).nullish();
+const acceptRequestSchema = z.object({ dueAt: timestampSchema.nullish() }).nullish();
 
 export const registerAssignmentRoutes: RoutePlugin = async (app, { context }) => {
   app.get('/assignments', async request => ({

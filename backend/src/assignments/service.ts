@@ -4,10 +4,12 @@ import {
   MAX_PENDING_REQUEST_COUNT,
   type Assignment,
   type CreateAssignmentRequest,
+  type TaskDraft,
 } from '@duebell/core';
 import { and, eq, type SQL } from 'drizzle-orm';
 
-import { lockUsers } from '../accounts/users';
+import type { UserRow } from '../accounts/tables';
+import { getUserRow, lockUsers } from '../accounts/users';
 import type { ServiceContext } from '../context';
 import type { Database } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
@@ -16,6 +18,7 @@ import { ConflictError, InvalidRequestError, NotFoundError } from '../errors';
 import { recordEvent } from '../events/service';
 import { assertMember } from '../spaces/membership';
 import { getSpace } from '../spaces/queries';
+import { resolveDraft } from '../tasks/drafts';
 import { findLastOccurrence } from './series';
 import { assignments, IS_PENDING } from './tables';
 
@@ -58,6 +61,16 @@ async function getSourceSeriesId(
   return task.seriesId;
 }
 
+/** Fills omitted fields as `POST /tasks` does. As in `/sync`, `dueAt` overrides `localDueTime`. */
+function getRequestedDraft(
+  { localDueTime = null, ...fields }: CreateAssignmentRequest['taskDraft'],
+  assigner: UserRow,
+  now: Date,
+): TaskDraft {
+  const { draft } = resolveDraft(fields, assigner, now);
+  return { ...draft, ...getInitialSchedule({ ...draft, localDueTime }, now) };
+}
+
 /** Creates a pending request. The assignee gets no task until they accept it. */
 export function createAssignment(
   context: ServiceContext,
@@ -73,17 +86,17 @@ export function createAssignment(
     assertMember(await getSpace(database, userId, spaceId), toUserId);
     await assertBelowRequestLimit(database, userId, toUserId);
 
-    const schedule = getInitialSchedule(taskDraft, now);
+    const draft = getRequestedDraft(taskDraft, await getUserRow(database, userId), now);
     const assignment = await database
       .insert(assignments)
       .values({
         spaceId,
         fromUserId: userId,
         toUserId,
-        taskDraft: { ...taskDraft, ...schedule },
+        taskDraft: draft,
         sourceSeriesId: sourceTaskId && (await getSourceSeriesId(database, userId, sourceTaskId)),
         state: 'pending',
-        dueAt: schedule.dueAt,
+        dueAt: draft.dueAt,
         createdAt: now.toISOString(),
         updatedAt: now.toISOString(),
       })

@@ -55,7 +55,7 @@ describe('POST /auth/session', () => {
 
   it.each([
     ['truncates a long name', 'a'.repeat(200), 'a'.repeat(60)],
-    ['does not split a surrogate pair', `${'a'.repeat(59)}😀`, 'a'.repeat(59)],
+    ['counts an emoji as one character', '😀'.repeat(61), '😀'.repeat(60)],
     ['ignores a blank name', '  ', null],
     ['ignores a name with NUL', 'Sa\0m', null],
     ['accepts a missing name', undefined, null],
@@ -63,6 +63,14 @@ describe('POST /auth/session', () => {
     const { user } = await createUserClient(server, { displayName });
 
     expect(user.displayName).toBe(expectedName);
+  });
+
+  it('accepts null in each optional field', async () => {
+    const fields = { authorizationCode: null, nonce: null, displayName: null };
+
+    const { user } = await createUserClient(server, fields);
+
+    expect(user.displayName).toBeNull();
   });
 
   it('does not store the session token', async () => {

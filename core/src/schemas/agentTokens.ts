@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { createTextSchema, storedTimestampSchema } from './primitives';
+import { storedTimestampSchema } from './primitives';
+import { createLineSchema } from './text';
 
 export const AGENT_SECRET_PREFIX = 'duebell_';
 export const MAX_AGENT_TOKEN_LABEL_LENGTH = 40;
@@ -11,7 +12,7 @@ const agentScopeSchema = z.enum(AGENT_SCOPES);
 export type AgentScope = z.infer<typeof agentScopeSchema>;
 
 export const agentTokenRequestSchema = z.strictObject({
-  label: createTextSchema(1, MAX_AGENT_TOKEN_LABEL_LENGTH),
+  label: createLineSchema(MAX_AGENT_TOKEN_LABEL_LENGTH),
   scopes: z.array(agentScopeSchema).min(1),
 });
 export type AgentTokenRequest = z.infer<typeof agentTokenRequestSchema>;

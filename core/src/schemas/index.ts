@@ -8,4 +8,5 @@ export * from './sync';
 export * from './task';
 export * from './taskMutation';
 export * from './taskResponse';
+export * from './text';
 export * from './user';

@@ -4,8 +4,6 @@ import { parseRecurrence, RecurrenceError } from '../recurrence/parseRecurrence'
 import { findRuntimeTimezone, normalizeTimezone } from '../time/timezoneNames';
 
 const MAX_TIMESTAMP_MS = Date.UTC(2200, 0, 1);
-/** PostgreSQL stores neither NUL nor an unpaired surrogate. */
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 export const idSchema = z.uuid().toLowerCase();
 
@@ -49,19 +47,6 @@ export const rruleSchema = z
       context.addIssue({ code: 'custom', message: error.message });
     }
   });
-
-/** Returns the schema of trimmed user text whose length is from `minLength` to `maxLength`. */
-export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .min(minLength)
-    .max(maxLength)
-    .refine(
-      value => !UNSTORABLE_CHARACTER_PATTERN.test(value),
-      'must not contain NUL or an unpaired surrogate',
-    );
-}
 
 /** The body of every error reply. */
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });

@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { MAX_DISPLAY_NAME_LENGTH } from './limits';
-import { createTextSchema, timezoneSchema } from './primitives';
+import { timezoneSchema } from './primitives';
+import { createTextSchema } from './text';
 import { displayNameSchema, userSchema } from './user';
-
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 const identityProviderNameSchema = z.enum(['apple', 'google']);
 export type IdentityProviderName = z.infer<typeof identityProviderNameSchema>;
@@ -13,19 +12,17 @@ export type IdentityProviderName = z.infer<typeof identityProviderNameSchema>;
 export const credentialSchema = z.object({
   provider: identityProviderNameSchema,
   identityToken: createTextSchema(1, 8_192),
-  authorizationCode: createTextSchema(1, 2_048).optional(),
-  nonce: createTextSchema(1, 256).optional(),
+  authorizationCode: createTextSchema(1, 2_048).nullish(),
+  nonce: createTextSchema(1, 256).nullish(),
   /** Any text is accepted, because the user cannot correct the provider's name for them. */
-  displayName: z.string().optional(),
+  displayName: z.string().nullish(),
 });
 export type Credential = z.infer<typeof credentialSchema>;
 
 /** Returns the credential's name, truncated to the limit, or null if that is not a valid name. */
-export function getInitialDisplayName({ displayName = '' }: Credential): string | null {
-  const truncatedName = displayName
-    .trim()
-    .slice(0, MAX_DISPLAY_NAME_LENGTH)
-    .replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
+export function getInitialDisplayName({ displayName }: Credential): string | null {
+  const characters = Array.from(displayName?.trim() ?? '');
+  const truncatedName = characters.slice(0, MAX_DISPLAY_NAME_LENGTH).join('');
   return displayNameSchema.safeParse(truncatedName).data ?? null;
 }
 

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
-import { createTextSchema, idSchema, storedTimestampSchema } from './primitives';
-import { taskDraftSchema, taskSchema } from './task';
+import { idSchema, storedTimestampSchema } from './primitives';
+import { partialDraftSchema, taskSchema } from './task';
+import { createLineSchema } from './text';
 
 export const MAX_SPACE_NAME_LENGTH = 60;
 export const MAX_MEMBER_COUNT = 8;
@@ -10,13 +11,13 @@ export const MAX_PENDING_REQUEST_COUNT = 100;
 export const INVITE_CODE_LENGTH = 8;
 
 export const createSpaceRequestSchema = z.object({
-  name: createTextSchema(1, MAX_SPACE_NAME_LENGTH),
+  name: createLineSchema(MAX_SPACE_NAME_LENGTH),
 });
 
 export const joinSpaceRequestSchema = z.object({
   inviteCode: z
     .string()
-    .overwrite(text => text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .overwrite(text => text.replace(/[^\p{Letter}\p{Number}]/gu, '').toUpperCase())
     .regex(
       new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`),
       `must be ${INVITE_CODE_LENGTH} letters or digits`,
@@ -43,9 +44,9 @@ export const spaceListSchema = z.object({ spaces: z.array(spaceSchema) });
 export const createAssignmentRequestSchema = z.object({
   spaceId: idSchema,
   toUserId: idSchema,
-  taskDraft: taskDraftSchema,
+  taskDraft: partialDraftSchema,
   /** The assigner's task that the request hands over. */
-  sourceTaskId: idSchema.optional(),
+  sourceTaskId: idSchema.nullish(),
 });
 export type CreateAssignmentRequest = z.infer<typeof createAssignmentRequestSchema>;
 

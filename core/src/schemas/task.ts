@@ -8,13 +8,13 @@ import {
   MIN_NUDGE_MIN,
 } from './limits';
 import {
-  createTextSchema,
   localTimeSchema,
   rruleSchema,
   storedTimestampSchema,
   timestampSchema,
   timezoneSchema,
 } from './primitives';
+import { createLineSchema, createTextSchema } from './text';
 
 export const levelSchema = z.enum(['gentle', 'firm', 'breakthrough']);
 export type Level = z.infer<typeof levelSchema>;
@@ -30,6 +30,11 @@ export const DEFAULT_LEVEL: Level = 'firm';
 export const headsUpMinSchema = z.int().min(0).max(MAX_HEADS_UP_MIN);
 export const nudgeMinSchema = z.int().min(MIN_NUDGE_MIN).max(MAX_NUDGE_MIN);
 
+const ruleStartCheck = z.refine<{ dueAt?: string | null; rrule?: string | null }>(
+  ({ dueAt, rrule }) => !rrule || Boolean(dueAt),
+  { path: ['dueAt'], error: 'is required when rrule is set' },
+);
+
 /** When a task is due. The fields depend on each other, so they change together. */
 export const scheduleSchema = z
   .object({
@@ -39,14 +44,11 @@ export const scheduleSchema = z
     tz: timezoneSchema,
     rrule: rruleSchema.nullable(),
   })
-  .refine(({ dueAt, rrule }) => rrule === null || dueAt !== null, {
-    path: ['dueAt'],
-    error: 'is required when rrule is set',
-  });
+  .check(ruleStartCheck);
 export type Schedule = z.infer<typeof scheduleSchema>;
 
 export const taskContentSchema = z.object({
-  title: createTextSchema(1, MAX_TITLE_LENGTH),
+  title: createLineSchema(MAX_TITLE_LENGTH),
   notes: createTextSchema(0, MAX_NOTES_LENGTH).nullable(),
   level: levelSchema,
   headsUpMin: headsUpMinSchema,
@@ -58,8 +60,20 @@ export type TaskContent = z.infer<typeof taskContentSchema>;
 export const taskDraftSchema = scheduleSchema.safeExtend(taskContentSchema.shape);
 export type TaskDraft = z.infer<typeof taskDraftSchema>;
 
+/** A draft in which only the title is required. The server fills the other fields. */
+export const partialDraftSchema = z
+  .object(taskDraftSchema.shape)
+  .partial()
+  .extend({ title: taskDraftSchema.shape.title })
+  .check(ruleStartCheck);
+
 /** The units of last-write-wins. */
-const writeKeySchema = z.enum([...taskContentSchema.keyof().options, 'schedule', 'status']);
+const writeKeySchema = z.enum([
+  ...taskContentSchema.keyof().options,
+  'schedule',
+  'status',
+  'deletedAt',
+]);
 
 /** One occurrence, as the server and the phone store it. A one-off is a series of one. */
 export const taskSchema = z.object({

@@ -1,15 +1,11 @@
 import { z } from 'zod';
 
 import { MAX_DISPLAY_NAME_LENGTH } from './limits';
-import {
-  createTextSchema,
-  localTimeSchema,
-  storedTimestampSchema,
-  timezoneSchema,
-} from './primitives';
+import { localTimeSchema, storedTimestampSchema, timezoneSchema } from './primitives';
 import { headsUpMinSchema, nudgeMinSchema } from './task';
+import { createLineSchema } from './text';
 
-export const displayNameSchema = createTextSchema(1, MAX_DISPLAY_NAME_LENGTH);
+export const displayNameSchema = createLineSchema(MAX_DISPLAY_NAME_LENGTH);
 
 export const settingsSchema = z.object({
   displayName: displayNameSchema.nullable(),

@@ -22,8 +22,8 @@ interface AppleClient {
 }
 
 /** The token's claim is the SHA-256 hash of the nonce that the app generated. */
-function isMatchingNonce(nonceClaim: string | undefined, nonce: string | undefined): boolean {
-  return nonce !== undefined && nonceClaim === createHash('sha256').update(nonce).digest('hex');
+function isMatchingNonce(nonceClaim: string | undefined, nonce: string): boolean {
+  return nonceClaim === createHash('sha256').update(nonce).digest('hex');
 }
 
 export function createAppleProvider(
@@ -44,7 +44,7 @@ export function createAppleProvider(
   return {
     async verifyCredential({ identityToken, nonce }) {
       const claims = await verifyToken(identityToken);
-      if (claims === null || !isMatchingNonce(claims.nonce, nonce)) {
+      if (claims === null || !nonce || !isMatchingNonce(claims.nonce, nonce)) {
         return null;
       }
       return { subject: claims.sub, email: claims.email ?? null };

@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@duebell/core';
+import { SECOND_MS, type Credential } from '@duebell/core';
 import { decodeJwt } from 'jose';
 import { z } from 'zod';
 
@@ -55,10 +55,10 @@ export async function postForm(
 /** Returns null if `authorizationCode` is missing, expired or already used. */
 export async function requestGrant(
   tokenUrl: string,
-  authorizationCode: string | undefined,
+  authorizationCode: Credential['authorizationCode'],
   clientFields: FormFields,
 ): Promise<Grant | null> {
-  if (authorizationCode === undefined) {
+  if (!authorizationCode) {
     return null;
   }
   const fields = { ...clientFields, grant_type: 'authorization_code', code: authorizationCode };

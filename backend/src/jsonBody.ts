@@ -1,11 +1,21 @@
 import type { FastifyInstance } from 'fastify';
 
-/** Accepts an empty JSON body as no body: many clients set Content-Type on every request. */
+import { RequestError } from './errors';
+
+/**
+ * Accepts only JSON. An empty body counts as no body whatever its type, because many clients set
+ * Content-Type on every request.
+ */
 export function addJsonBodyParser(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, body, done) => (body === '' ? done(null, undefined) : parseJson(request, body, done)),
-  );
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
+    if (body === '') {
+      done(null, undefined);
+    } else if (request.mediaType === 'application/json') {
+      parseJson(request, body, done);
+    } else {
+      done(new RequestError(415, 'invalid_request', 'Content-Type: must be application/json'));
+    }
+  });
 }

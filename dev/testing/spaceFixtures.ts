@@ -33,6 +33,7 @@ export async function createMemberClient(server: Server, fields: object = {}) {
     listTasks: async (): Promise<Task[]> => (await client.syncMutations()).tasks,
     leaveSpace: (space: { id: string }) =>
       client.delete(`/spaces/${space.id}/members/${client.user.id}`),
+    deleteAccount: () => client.delete('/account', client.credential),
     createTask: async (draft: Partial<TaskDraft> = {}) => {
       const mutation = buildCreateMutation(draft);
       await client.syncMutations([mutation]);

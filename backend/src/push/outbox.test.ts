@@ -21,10 +21,17 @@ function syncPushes(client: MemberClient, pushCursor = 0) {
   return client.syncMutations([], { pushCursor });
 }
 
-/** Creates a request whose push is in the outbox of the assignee's device. */
-async function createStoredPush() {
+/** Creates a request whose push to the assignee's device has not been sent. */
+async function createPendingPush() {
   const request = await createPendingRequest(server);
   await registerDevice(request.assignee);
+  const [event] = await request.assignee.listEvents();
+  return { ...request, event };
+}
+
+/** Creates a request whose push is in the outbox of the assignee's device. */
+async function createStoredPush() {
+  const request = await createPendingPush();
   await sendPendingPushes(server.context);
   return request;
 }
@@ -61,10 +68,11 @@ describe('the outbox gateway', () => {
   });
 
   it('ignores a repeated send of the same event', async () => {
-    const { assignee } = await createStoredPush();
-    const { pushes, pushCursor } = await syncPushes(assignee);
+    const { assignee, event } = await createPendingPush();
+    await server.context.pushGateway.send(assignee.id, event);
+    const { pushCursor } = await syncPushes(assignee);
 
-    await server.context.pushGateway.send(assignee.id, pushes[0]);
+    await server.context.pushGateway.send(assignee.id, event);
 
     expect((await syncPushes(assignee, pushCursor)).pushes).toEqual([]);
   });
@@ -110,6 +118,37 @@ describe('the outbox gateway', () => {
     await assignee.leaveSpace(space);
 
     expect((await syncPushes(assignee)).pushes).toEqual([]);
+  });
+
+  it('drops a push whose recipient left while it was being sent', async () => {
+    const { space, assignee, event } = await createPendingPush();
+    await assignee.leaveSpace(space);
+
+    await server.context.pushGateway.send(assignee.id, event);
+
+    expect((await syncPushes(assignee)).pushes).toEqual([]);
+  });
+
+  it('drops a push whose event was deleted while it was being sent', async () => {
+    const { assigner, assignee, event } = await createPendingPush();
+    await assigner.deleteAccount();
+
+    await server.context.pushGateway.send(assignee.id, event);
+
+    expect((await syncPushes(assignee)).pushes).toEqual([]);
+  });
+
+  it('answers a registration that is concurrent with its sign-out', async () => {
+    const clients = await Promise.all(Array.from({ length: 10 }, () => createMemberClient(server)));
+
+    for (const client of clients) {
+      const [response] = await Promise.all([
+        registerDevice(client),
+        client.delete('/auth/session'),
+      ]);
+
+      expect(response.statusCode).toBeOneOf([204, 401]);
+    }
   });
 
   it.each([

@@ -3,10 +3,12 @@ import type { PushPage, SpaceEvent } from '@duebell/core';
 import { and, eq, gt, sql } from 'drizzle-orm';
 
 import { users } from '../accounts/tables';
+import { sessions } from '../auth/tables';
 import { memoizeByConnection, type Database } from '../database/connection';
 import { runTransaction, type Transaction, type TransactionContext } from '../database/transaction';
+import { events } from '../events/tables';
 import type { PushGateway, PushToken } from './pushGateway';
-import { pushOutbox, pushTokens } from './tables';
+import { pendingPushes, pushOutbox, pushTokens } from './tables';
 
 const PAGE_PUSH_COUNT = 100;
 
@@ -28,11 +30,31 @@ const preparePushSelection = memoizeByConnection((database: Database) =>
     .prepare('select_pushes'),
 );
 
+/** Stores nothing if the session has ended since the request was authenticated. */
 async function storeToken({ database }: Transaction, token: PushToken): Promise<void> {
+  const [session] = await database
+    .select({ id: sessions.id })
+    .from(sessions)
+    .where(eq(sessions.id, token.sessionId))
+    .for('key share');
+  if (session === undefined) {
+    return;
+  }
   await database
     .insert(pushTokens)
     .values(token)
     .onConflictDoUpdate({ target: pushTokens.sessionId, set: { value: token.value } });
+}
+
+/** False if the push was discarded after the job claimed it. Locks its event against deletion. */
+async function isPushPending(database: Database, eventId: string): Promise<boolean> {
+  const [event] = await database
+    .select({ id: events.id })
+    .from(events)
+    .innerJoin(pendingPushes, eq(pendingPushes.eventId, events.id))
+    .where(eq(events.id, eventId))
+    .for('key share', { of: events });
+  return event !== undefined;
 }
 
 async function storePush(
@@ -46,8 +68,12 @@ async function storePush(
     .set({ syncVersion: sql`${users.syncVersion} + 1` })
     .where(eq(users.id, userId))
     .returning({ syncVersion: users.syncVersion });
-  const tokens = await database.select().from(pushTokens).where(eq(pushTokens.userId, userId));
-  if (user === undefined || tokens.length === 0) {
+  const tokens = await database
+    .select()
+    .from(pushTokens)
+    .where(eq(pushTokens.userId, userId))
+    .for('key share');
+  if (user === undefined || tokens.length === 0 || !(await isPushPending(database, payload.id))) {
     return;
   }
   const { syncVersion } = user;

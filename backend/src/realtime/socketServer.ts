@@ -83,7 +83,12 @@ export function authenticateSockets(io: Server, context: ServiceContext): void {
       await socket.join([session.userId, session.sessionId]);
       next();
     } catch (error) {
-      next(new Error(error instanceof RequestError ? error.code : 'internal_error'));
+      if (error instanceof RequestError) {
+        next(new Error(error.code));
+      } else {
+        context.log.error({ err: error }, 'socket authentication failed');
+        next(new Error('internal_error'));
+      }
     }
   });
 }

@@ -20,6 +20,7 @@ function listFileNames(directory: string, pattern: RegExp): string[] {
 
 describe('the Xcode project', () => {
   const project = readText('ios/Duebell.xcodeproj/project.pbxproj');
+  const infoPlist = readText('ios/Duebell/Info.plist');
   const fontNames = listFileNames('src/assets/fonts', /\.ttf$/);
   const soundNames = listFileNames('src/assets/sounds', /\.wav$/);
 
@@ -32,7 +33,15 @@ describe('the Xcode project', () => {
   });
 
   it.each(fontNames)('lists %s in Info.plist', fileName => {
-    expect(readText('ios/Duebell/Info.plist')).toContain(`<string>${fileName}</string>`);
+    expect(infoPlist).toContain(`<string>${fileName}</string>`);
+  });
+
+  it.each([
+    { key: 'NSAlarmKitUsageDescription', dependency: 'AlarmKit' },
+    { key: 'NSFaceIDUsageDescription', dependency: 'react-native-biometrics' },
+    { key: 'NSPhotoLibraryUsageDescription', dependency: 'react-native-share' },
+  ])('has the purpose string $key, which $dependency requires', ({ key }) => {
+    expect(infoPlist).toContain(`<key>${key}</key>`);
   });
 });
 
@@ -42,5 +51,9 @@ describe('the Android manifest', () => {
 
   it.each(fileNames)('declares the component in %s', fileName => {
     expect(manifest).toContain(`.${path.basename(fileName, '.kt')}"`);
+  });
+
+  it('removes the maxSdkVersion that a library sets on the exact-alarm permission', () => {
+    expect(manifest).toMatch(/SCHEDULE_EXACT_ALARM"\s+tools:remove="android:maxSdkVersion"/);
   });
 });

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import Sound from 'react-native-sound';
 
 const ENDLESS_LOOP_COUNT = -1;
@@ -10,8 +11,8 @@ export interface AlarmSound {
 export const alarmSoundAdapter: AlarmSound = {
   startLoop: onError => {
     let isStopped = false;
-    // On iOS this category plays through the silent switch.
-    Sound.setCategory('Playback');
+    // Both play in silent mode. On Android, "Playback" would follow the media volume, which can be 0.
+    Sound.setCategory(Platform.OS === 'ios' ? 'Playback' : 'Alarm');
     const sound = new Sound('alarm.wav', Sound.MAIN_BUNDLE, error => {
       if (error) {
         onError(error);

@@ -52,7 +52,9 @@ export async function createDatabaseIfMissing(databaseUrl: string): Promise<void
   const name = getDatabaseName(databaseUrl);
   const rowCount = await runAdminQuery('SELECT FROM pg_database WHERE datname = $1', [name]);
   if (rowCount === 0) {
-    await runAdminQuery(`CREATE DATABASE ${escapeIdentifier(name)}`);
+    await runAdminQuery(
+      `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`,
+    );
   }
 }
 

@@ -1,4 +1,4 @@
-import { MAX_REQUEST_BYTE_COUNT } from '@duebell/core';
+import { MAX_REQUEST_BYTE_COUNT, SECOND_MS } from '@duebell/core';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance, type FastifyServerOptions, type LogLevel } from 'fastify';
 import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
@@ -29,6 +29,7 @@ import { registerSyncRoutes } from './sync/routes';
 import { registerTaskRoutes } from './tasks/routes';
 
 const POOL_CONNECTION_COUNT = 12;
+const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
 
 const ROUTE_PLUGINS: RoutePlugin[] = [
   registerAuthRoutes,
@@ -63,6 +64,8 @@ export async function buildApp(
   const app = Fastify({
     logger: buildLoggerOptions(logLevel),
     bodyLimit: MAX_REQUEST_BYTE_COUNT,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: handleError,
     trustProxy,
   });
 
@@ -91,6 +94,10 @@ export async function buildApp(
     throw new NotFoundError('route_not_found', `no ${request.method} route matches the path`);
   });
   await app.register(helmet);
+  // A phone's HTTP cache would otherwise write replies to disk, where they outlive sign-out.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   addAuthenticationHook(app, context);
   await registerOpenApi(app);
   for (const plugin of ROUTE_PLUGINS) {

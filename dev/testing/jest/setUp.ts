@@ -13,6 +13,9 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// React captures a stack for each element, and Jest's default depth of 100 makes that slow.
+Error.stackTraceLimit = 15;
+
 configure({ asyncUtilTimeout: 10_000 });
 
 beforeEach(() => server.clock.advanceTo(TEST_NOW));

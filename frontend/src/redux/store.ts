@@ -5,6 +5,7 @@ import { accountSlice } from './slices/accountSlice';
 import { alertsSlice } from './slices/alertsSlice';
 import { clockSlice } from './slices/clockSlice';
 import { connectionSlice } from './slices/connectionSlice';
+import { lifecycleSlice } from './slices/lifecycleSlice';
 import { permissionsSlice } from './slices/permissionsSlice';
 import { sharedSlice } from './slices/sharedSlice';
 import { taskQueueSlice } from './slices/taskQueueSlice';
@@ -13,6 +14,7 @@ const rootReducer = combineSlices(
   accountSlice,
   clockSlice,
   connectionSlice,
+  lifecycleSlice,
   alertsSlice,
   permissionsSlice,
   accountDeletionSlice,

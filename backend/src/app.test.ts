@@ -36,6 +36,12 @@ describe('an error reply', () => {
     expect([response.statusCode, response.json().code]).toEqual([400, 'invalid_request']);
   });
 
+  it('is 400 for a malformed URL', async () => {
+    const response = await anonymousClient.get('/tasks/%E0%A4%A');
+
+    expect(response).toMatchObject({ statusCode: 400, body: { code: 'invalid_request' } });
+  });
+
   it('is 413 for a body above the limit', async () => {
     const request = { identityToken: 'a'.repeat(MAX_REQUEST_BYTE_COUNT) };
 
@@ -74,14 +80,16 @@ describe('an error reply', () => {
 });
 
 describe('every reply', () => {
-  it.each(['strict-transport-security', 'content-security-policy', 'x-content-type-options'])(
-    'has the header %s',
-    async headerName => {
-      const response = await anonymousClient.get('/account');
+  it.each([
+    'cache-control',
+    'strict-transport-security',
+    'content-security-policy',
+    'x-content-type-options',
+  ])('has the header %s', async headerName => {
+    const response = await anonymousClient.get('/account');
 
-      expect(response.headers.has(headerName)).toBe(true);
-    },
-  );
+    expect(response.headers.has(headerName)).toBe(true);
+  });
 });
 
 describe('GET /health', () => {

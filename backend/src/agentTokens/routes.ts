@@ -19,8 +19,7 @@ export const registerAgentTokenRoutes: RoutePlugin = async (app, { context }) =>
         getSession(request).userId,
         request.body,
       );
-      // Without `no-store`, the phone's HTTP cache could write the secret to disk.
-      return reply.code(201).header('cache-control', 'no-store').send(createdToken);
+      return reply.code(201).send(createdToken);
     },
   );
 

@@ -3,6 +3,8 @@ import type { FastifyBaseLogger } from 'fastify';
 import { Pool, type PoolClient } from 'pg';
 
 export const CONNECTION_TIMEOUT_MS = 10_000;
+/** PostgreSQL then releases the locks of a frozen or unreachable process. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 
 export type Database = NodePgDatabase;
 
@@ -15,6 +17,8 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
   });
   function logConnectionError(error: Error): void {
     log.warn({ err: error }, 'database connection failed');

@@ -1,6 +1,10 @@
+import { DatabaseError } from 'pg';
+
 import type { ServiceContext } from '../context';
 import type { RealtimeEmitter } from '../realtime/emitter';
 import { getDatabase, type Database } from './connection';
+
+const DEADLOCK_ERROR_CODE = '40P01';
 
 export interface Transaction {
   database: Database;
@@ -11,8 +15,12 @@ export interface Transaction {
 
 export type TransactionContext = Pick<ServiceContext, 'pool' | 'clock' | 'realtime'>;
 
-/** Runs `work` in one transaction. `work` must not use `context.database`, which is the pool. */
-export async function runTransaction<Result>(
+function isDeadlock(error: unknown): boolean {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return cause instanceof DatabaseError && cause.code === DEADLOCK_ERROR_CODE;
+}
+
+async function attemptTransaction<Result>(
   context: TransactionContext,
   work: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
@@ -33,5 +41,23 @@ export async function runTransaction<Result>(
     return result;
   } finally {
     client.release();
+  }
+}
+
+/**
+ * Runs `work` in one transaction, and once more if PostgreSQL aborts it to end a deadlock. `work`
+ * must not use `context.database`, which is the pool.
+ */
+export async function runTransaction<Result>(
+  context: TransactionContext,
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  try {
+    return await attemptTransaction(context, work);
+  } catch (error) {
+    if (!isDeadlock(error)) {
+      throw error;
+    }
+    return attemptTransaction(context, work);
   }
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@duebell/core';
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createUserClient } from '../../../dev/testing/httpClient';
 import { setUpTestServer } from '../../../dev/testing/setUpTestServer';
@@ -27,6 +27,16 @@ function listTaskRows(client) {
     .from(tasks)
     .where(eq(tasks.ownerId, client.user.id))
     .orderBy(tasks.occurrenceIndex);
+}
+
+/** Gives the tasks of `client` an unknown timezone, and deletes them after the test. */
+async function corruptTasks(client) {
+  const { database } = server.context;
+  const isOwned = eq(tasks.ownerId, client.user.id);
+  await database.update(tasks).set({ tz: 'Mars/Base' }).where(isOwned);
+  onTestFinished(async () => {
+    await database.delete(tasks).where(isOwned);
+  });
 }
 
 describe('markMissedTasks', () => {
@@ -65,6 +75,18 @@ describe('markMissedTasks', () => {
 
     const rowsByClient = await Promise.all(clients.map(listTaskRows));
     expect(rowsByClient.map(rows => rows.length)).toEqual([400, 400, 400]);
+  });
+
+  it("marks other users' tasks when one user's task cannot be advanced", async () => {
+    const corruptClient = await createClientWithTasks(1, { rrule: 'FREQ=DAILY' });
+    const client = await createClientWithTasks(1);
+    await corruptTasks(corruptClient);
+    server.clock.advanceBy(2 * DAY_MS);
+    const log = server.context.log.child({}, { level: 'silent' });
+
+    await markMissedTasks({ ...server.context, log });
+
+    expect(await listTaskRows(client)).toMatchObject([{ status: 'missed' }]);
   });
 });
 

@@ -1,71 +1,106 @@
 import { advanceTask, DELETED_TASK_RETENTION_MS, toTimestamp, type Task } from '@duebell/core';
-import { and, inArray, lte, type SQL } from 'drizzle-orm';
+import { and, inArray, lte, notInArray } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { lockUsers } from '../accounts/users';
 import type { ServiceContext } from '../context';
-import { runTransaction, type Transaction } from '../database/transaction';
+import { runTransaction } from '../database/transaction';
 import { TASK_COLUMNS } from './queries';
 import { saveTasks } from './service';
 import { tasks } from './tables';
 
-const BATCH_TASK_COUNT = 500;
+/** Bounds how long one transaction holds the locks of the tasks' owners. */
+const BATCH_TASK_COUNT = 200;
 
-type TaskTransform = (task: Task, now: Date) => Task[];
-
-/** Returns false if no task matches `condition`. */
-async function transformBatch(
-  transaction: Transaction,
-  condition: SQL,
-  transformTask: TaskTransform,
-): Promise<boolean> {
-  const { database, now } = transaction;
-  const candidates = await database
-    .select({ ownerId: tasks.ownerId })
-    .from(tasks)
-    .where(condition)
-    .limit(BATCH_TASK_COUNT);
-  const ownerIds = [...new Set(candidates.map(candidate => candidate.ownerId))];
-  if (ownerIds.length === 0) {
-    return false;
-  }
-  await lockUsers(transaction, ownerIds);
-  // Read again under the locks: a request or another process may have changed the candidates.
-  const batch = await database
-    .select(TASK_COLUMNS)
-    .from(tasks)
-    .where(and(inArray(tasks.ownerId, ownerIds), condition))
-    .orderBy(tasks.ownerId)
-    .limit(BATCH_TASK_COUNT);
-  for (const ownerId of ownerIds) {
-    const tasksBefore = batch.filter(task => task.ownerId === ownerId);
-    const tasksAfter = tasksBefore.flatMap(task => transformTask(task, now));
-    await saveTasks(transaction, ownerId, tasksBefore, tasksAfter);
-  }
-  return true;
+/** Applies to each task whose indexed `column` is at or before `cutoff`. */
+interface TaskJob {
+  column: PgColumn;
+  cutoff: string;
+  /** Returns the tasks that replace `task`. The job must apply to none of them. */
+  transformTask: (task: Task, now: Date) => Task[];
 }
 
-/** Replaces each task that matches `condition`. No result of `transformTask` may match it. */
-async function transformTasks(
+async function listNextOwnerIds(
+  { database }: ServiceContext,
+  { column, cutoff }: TaskJob,
+  excludedOwnerIds: string[],
+): Promise<string[]> {
+  const rows = await database
+    .select({ ownerId: tasks.ownerId })
+    .from(tasks)
+    .where(and(lte(column, cutoff), notInArray(tasks.ownerId, excludedOwnerIds)))
+    .orderBy(column)
+    .limit(BATCH_TASK_COUNT);
+  return [...new Set(rows.map(row => row.ownerId))];
+}
+
+function transformBatch(
   context: ServiceContext,
-  condition: SQL,
-  transformTask: TaskTransform,
+  { column, cutoff, transformTask }: TaskJob,
+  ownerIds: string[],
 ): Promise<void> {
-  let hasMore = true;
-  while (hasMore) {
-    hasMore = await runTransaction(context, transaction =>
-      transformBatch(transaction, condition, transformTask),
-    );
+  return runTransaction(context, async transaction => {
+    await lockUsers(transaction, ownerIds);
+    const batch = await transaction.database
+      .select(TASK_COLUMNS)
+      .from(tasks)
+      .where(and(inArray(tasks.ownerId, ownerIds), lte(column, cutoff)))
+      .orderBy(tasks.ownerId)
+      .limit(BATCH_TASK_COUNT);
+    for (const ownerId of ownerIds) {
+      const tasksBefore = batch.filter(task => task.ownerId === ownerId);
+      const tasksAfter = tasksBefore.flatMap(task => transformTask(task, transaction.now));
+      await saveTasks(transaction, ownerId, tasksBefore, tasksAfter);
+    }
+  });
+}
+
+/** Retries a failed batch with one transaction per owner. Returns the owners that fail again. */
+async function retryEachOwner(
+  context: ServiceContext,
+  job: TaskJob,
+  ownerIds: string[],
+): Promise<string[]> {
+  const failedOwnerIds: string[] = [];
+  for (const ownerId of ownerIds) {
+    try {
+      await transformBatch(context, job, [ownerId]);
+    } catch (error) {
+      context.log.error({ err: error }, `the ${job.column.name} job failed for user ${ownerId}`);
+      failedOwnerIds.push(ownerId);
+    }
+  }
+  return failedOwnerIds;
+}
+
+/** A user whose tasks fail is skipped until the next run, and so blocks no other user. */
+async function runTaskJob(context: ServiceContext, job: TaskJob): Promise<void> {
+  const failedOwnerIds: string[] = [];
+  let ownerIds = await listNextOwnerIds(context, job, failedOwnerIds);
+  while (ownerIds.length > 0) {
+    try {
+      await transformBatch(context, job, ownerIds);
+    } catch {
+      failedOwnerIds.push(...(await retryEachOwner(context, job, ownerIds)));
+    }
+    ownerIds = await listNextOwnerIds(context, job, failedOwnerIds);
   }
 }
 
 /** Marks each task past its deadline as missed, and rolls recurring ones forward. */
 export function markMissedTasks(context: ServiceContext): Promise<void> {
-  const isPastDeadline = lte(tasks.missedDeadlineAt, context.clock.getNow().toISOString());
-  return transformTasks(context, isPastDeadline, advanceTask);
+  return runTaskJob(context, {
+    column: tasks.missedDeadlineAt,
+    cutoff: context.clock.getNow().toISOString(),
+    transformTask: advanceTask,
+  });
 }
 
 /** Replaces each deleted task with a tombstone once it can no longer be restored. */
 export function purgeDeletedTasks(context: ServiceContext): Promise<void> {
-  const cutoff = toTimestamp(context.clock.getNow().getTime() - DELETED_TASK_RETENTION_MS);
-  return transformTasks(context, lte(tasks.deletedAt, cutoff), () => []);
+  return runTaskJob(context, {
+    column: tasks.deletedAt,
+    cutoff: toTimestamp(context.clock.getNow().getTime() - DELETED_TASK_RETENTION_MS),
+    transformTask: () => [],
+  });
 }

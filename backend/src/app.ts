@@ -27,6 +27,7 @@ import { authenticateSockets, createSocketServer } from './realtime/socketServer
 import { registerSpaceRoutes } from './spaces/routes';
 import { registerSyncRoutes } from './sync/routes';
 import { registerTaskRoutes } from './tasks/routes';
+import { limitUserConcurrency } from './userConcurrency';
 
 const POOL_CONNECTION_COUNT = 12;
 const REQUEST_TIMEOUT_MS = 30 * SECOND_MS;
@@ -99,6 +100,7 @@ export async function buildApp(
     reply.header('cache-control', 'no-store');
   });
   addAuthenticationHook(app, context);
+  limitUserConcurrency(app);
   await registerOpenApi(app);
   for (const plugin of ROUTE_PLUGINS) {
     app.register(plugin, { context });

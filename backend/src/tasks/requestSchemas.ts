@@ -27,7 +27,12 @@ export const taskReferenceSchema = z.strictObject({
 export const emptyBodySchema = z.strictObject({}).nullish();
 
 export const taskQuerySchema = z.strictObject({
-  status: z.array(taskStatusSchema).min(1).optional().describe('Only tasks with these statuses.'),
+  status: z
+    .array(taskStatusSchema)
+    .min(1)
+    .max(taskStatusSchema.options.length)
+    .optional()
+    .describe('Only tasks with these statuses.'),
   dueFrom: timestampSchema.optional().describe('Only tasks due at or after this time.'),
   dueBefore: timestampSchema.optional().describe('Only tasks due before this time.'),
   seriesId: idSchema.optional().describe('Only the occurrences of this recurring task.'),

@@ -5,7 +5,7 @@ export async function connectSocket(server: { url: string }, token: string | und
   const socket = io(server.url, { transports: ['websocket'], forceNew: true, auth: { token } });
   const events: { name: string; payload: unknown }[] = [];
   socket.onAny((name, payload) => events.push({ name, payload }));
-  await new Promise((resolve, reject) =>
+  await new Promise<void>((resolve, reject) =>
     socket.once('connect', resolve).once('connect_error', reject),
   );
   return { socket, events };

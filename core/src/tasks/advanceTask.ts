@@ -2,10 +2,13 @@ import { v5 as createUuidV5 } from 'uuid';
 
 import { getLocalDue, getNextSchedule, moveToTimezone, type DueSchedule } from '../recurrence';
 import type { Schedule, Task } from '../schemas';
-import { DAY_MS, toTimestamp } from '../time';
+import { DAY_MS, HOUR_MS, toTimestamp } from '../time';
 
 /** Part of the stored format: every client and server must derive the same successor ids. */
 const SUCCESSOR_ID_NAMESPACE = '6f0c1d5e-8a43-4b7e-9d21-3c5a7e94b0f8';
+
+/** The least time from `dueAt` to the successor or the missed deadline: a day less the largest DST shift. */
+export const MIN_OCCURRENCE_DURATION_MS = DAY_MS - 2 * HOUR_MS;
 
 /** True for the one occurrence of a series that still alerts. */
 export function isActiveTask(task: Task): boolean {
@@ -18,8 +21,7 @@ export function getSuccessorId(predecessorId: string, successorSchedule: DueSche
 }
 
 /** Returns the open occurrence that follows `task`, or null if `task` is the last of its series. */
-export function createSuccessor(task: Task): Task | null {
-  const schedule = getNextSchedule(task);
+export function createSuccessor(task: Task, schedule = getNextSchedule(task)): Task | null {
   if (schedule === null) {
     return null;
   }
@@ -52,9 +54,9 @@ export function getMissedDeadlineMs(task: Schedule & Partial<Pick<Task, 'snoozeU
 }
 
 export function isPastDeadline(task: Task, now: Date): boolean {
-  // The deadline follows `dueAt`, so a task that is not yet due needs no rule expansion.
-  const isDue = Boolean(task.dueAt && Date.parse(task.dueAt) <= now.getTime());
-  return isDue && getMissedDeadlineMs(task) <= now.getTime();
+  const overdueMs = task.dueAt ? now.getTime() - Date.parse(task.dueAt) : 0;
+  // The first comparison avoids a rule expansion for most tasks.
+  return overdueMs >= MIN_OCCURRENCE_DURATION_MS && getMissedDeadlineMs(task) <= now.getTime();
 }
 
 export function markMissed(task: Task, missedAt: string): Task {

@@ -1,35 +1,17 @@
 import { describe, expect, it } from 'vitest';
 
+import { applyMutation, listStatuses } from '../../../dev/testing/mutationFixtures';
 import {
   buildDraft,
-  buildMutation,
   buildSchedule,
   buildTask,
   resolveLocal,
-  TEST_TIMEZONE,
 } from '../../../dev/testing/taskFixtures';
-import { advanceTask, createSuccessor } from './advanceTask';
-import { applyTaskMutation } from './applyTaskMutation';
-import { createOwnOrigin } from './seriesMutations';
+import { createSuccessor } from './advanceTask';
 
 // Both tasks are due on Thursday 2027-01-07 at 18:00.
 const oneOff = buildTask();
 const daily = buildTask({ rrule: 'FREQ=DAILY' });
-
-/** Applies a mutation that was made at the local time `madeAt` and arrives at `appliedAt`. */
-function applyMutation(occurrences, type, target, options = {}) {
-  const { madeAt = '2027-01-07T12:00', appliedAt = madeAt, ...payload } = options;
-  const mutation = buildMutation(type, target, { ...payload, updatedAt: resolveLocal(madeAt) });
-  return applyTaskMutation(occurrences, mutation, {
-    now: new Date(resolveLocal(appliedAt)),
-    timezone: TEST_TIMEZONE,
-    origin: createOwnOrigin(target.ownerId, 'app'),
-  });
-}
-
-function listStatuses(occurrences) {
-  return occurrences.map(task => task.status);
-}
 
 describe('create', () => {
   it('changes nothing when the series exists', () => {
@@ -87,6 +69,15 @@ describe('skip', () => {
       { status: 'missed', dismissedAt: resolveLocal('2027-01-07T12:00') },
       { status: 'open' },
     ]);
+  });
+
+  it.each([
+    ['update', { changes: { schedule: buildSchedule('2027-01-12T09:00') } }],
+    ['snooze', { snoozeUntil: resolveLocal('2027-01-07T20:00') }],
+  ])('loses to a later %s that arrived first', (type, payload) => {
+    const edited = applyMutation([daily], type, daily, { ...payload, madeAt: '2027-01-07T13:00' });
+
+    expect(applyMutation(edited, 'skip', daily, { appliedAt: '2027-01-07T14:00' })).toEqual(edited);
   });
 
   it('leaves a done occurrence done', () => {
@@ -169,74 +160,6 @@ describe('snooze', () => {
   });
 });
 
-describe('update', () => {
-  const editedLater = applyMutation([oneOff], 'update', oneOff, {
-    changes: { title: 'Later' },
-    madeAt: '2027-01-07T13:00',
-  });
-
-  it('loses to a later write of the same field', () => {
-    const [task] = applyMutation(editedLater, 'update', oneOff, { changes: { title: 'Earlier' } });
-
-    expect(task.title).toBe('Later');
-  });
-
-  it('merges with a later write of another field', () => {
-    const [task] = applyMutation(editedLater, 'update', oneOff, { changes: { notes: 'Earlier' } });
-
-    expect(task).toMatchObject({ title: 'Later', notes: 'Earlier' });
-  });
-
-  it('changes the occurrence and later ones, but not earlier ones', () => {
-    const series = advanceTask(daily, new Date(resolveLocal('2027-01-09T19:00')));
-
-    const occurrences = applyMutation(series, 'update', series[1], {
-      changes: { title: 'New' },
-      madeAt: '2027-01-09T19:00',
-    });
-
-    expect(occurrences.map(task => task.title)).toEqual([daily.title, 'New', 'New']);
-  });
-
-  it('rebuilds untouched successors when a schedule change arrives late', () => {
-    const changes = { schedule: buildSchedule('2027-01-07T20:00', { rrule: 'FREQ=WEEKLY' }) };
-
-    expect(
-      applyMutation([daily], 'update', daily, { changes, appliedAt: '2027-01-11T12:00' }),
-    ).toMatchObject([
-      { status: 'missed', dueAt: resolveLocal('2027-01-07T20:00') },
-      { status: 'open', dueAt: resolveLocal('2027-01-14T20:00') },
-    ]);
-  });
-
-  it('rejects a schedule change that would discard a completed successor', () => {
-    const series = applyMutation([daily], 'complete', createSuccessor(daily));
-    const changes = { schedule: buildSchedule('2027-01-07T20:00', { rrule: 'FREQ=WEEKLY' }) };
-
-    expect(() => applyMutation(series, 'update', daily, { changes })).toThrow(
-      expect.objectContaining({ code: 'occurrence_superseded' }),
-    );
-  });
-
-  it('reopens a missed one-off that gets a new due time', () => {
-    const changes = { schedule: buildSchedule('2027-01-12T09:00') };
-
-    const occurrences = applyMutation([oneOff], 'update', oneOff, {
-      changes,
-      madeAt: '2027-01-11T12:00',
-    });
-
-    expect(occurrences).toMatchObject([{ status: 'open', missedAt: null }]);
-  });
-
-  it('does not reopen a done task that gets a new due time', () => {
-    const done = applyMutation([oneOff], 'complete', oneOff);
-    const changes = { schedule: buildSchedule('2027-01-12T09:00') };
-
-    expect(listStatuses(applyMutation(done, 'update', oneOff, { changes }))).toEqual(['done']);
-  });
-});
-
 describe('delete', () => {
   it('ends the series however far it has advanced', () => {
     const occurrences = applyMutation([daily], 'delete', daily, { appliedAt: '2027-01-09T19:00' });
@@ -252,6 +175,16 @@ describe('delete', () => {
     expect(applyMutation(deleted, 'restore', daily)).toMatchObject([
       { status: 'open', deletedAt: null },
     ]);
+  });
+
+  it('loses to a later restore that arrived first', () => {
+    const madeAt = '2027-01-07T13:00';
+    const deleted = applyMutation([daily], 'delete', daily, { madeAt });
+    const restored = applyMutation(deleted, 'restore', daily, { madeAt });
+
+    const occurrences = applyMutation(restored, 'delete', daily, { appliedAt: '2027-01-08T19:00' });
+
+    expect(occurrences.map(task => task.deletedAt)).toEqual([null, null]);
   });
 
   it('causes a later edit to be rejected', () => {

@@ -28,10 +28,11 @@ export function applyTaskMutations(
     (occurrencesBySeriesId.get(task.seriesId) ?? unaffectedTasks).push(task);
   }
 
+  const existingIds = new Set(tasks.map(task => task.id));
   let { activeTaskCount } = context;
 
   function applyWithinLimit(mutation: TaskMutation): void {
-    if (mutation.type === 'create' && tasks.some(task => task.id === mutation.taskId)) {
+    if (mutation.type === 'create' && existingIds.has(mutation.taskId)) {
       return;
     }
     const before = occurrencesBySeriesId.get(mutation.seriesId) ?? [];

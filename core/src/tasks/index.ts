@@ -5,6 +5,7 @@ export {
   getMissedDeadlineMs,
   getSuccessorId,
   isActiveTask,
+  MIN_OCCURRENCE_DURATION_MS,
 } from './advanceTask';
 export * from './applyTaskMutation';
 export * from './applyTaskMutations';

@@ -1,3 +1,4 @@
+import type { DueSchedule } from '../recurrence';
 import type { Task } from '../schemas';
 import { createSuccessor } from './advanceTask';
 import { getLatestTimestamp } from './lastWriteWins';
@@ -46,8 +47,8 @@ export function hasChangedSuccessor([, ...successors]: OccurrenceChain): boolean
 }
 
 /** Returns `endedTask` followed by a new successor, if its series continues. */
-export function appendSuccessor(endedTask: Task): OccurrenceChain {
-  const successor = createSuccessor(endedTask);
+export function appendSuccessor(endedTask: Task, schedule?: DueSchedule): OccurrenceChain {
+  const successor = createSuccessor(endedTask, schedule);
   return successor === null ? [endedTask] : [endedTask, successor];
 }
 

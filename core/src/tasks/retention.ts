@@ -7,13 +7,17 @@ const DEVICE_HISTORY_MS = 30 * DAY_MS;
 /** How long a deleted series can be restored before its content is erased. */
 export const DELETED_TASK_RETENTION_MS = 7 * DAY_MS;
 
-/** True while a missed task stays in Overdue: until it is dismissed or its successor is due. */
-export function isListedAsMissed(task: Task, now: Date): boolean {
+/** Returns when a missed task leaves Overdue: at once if dismissed, else when its successor is due. */
+export function getMissedListingEndMs(task: Task): number {
   if (task.status !== 'missed' || task.dismissedAt !== null) {
-    return false;
+    return -Infinity;
   }
   const nextSchedule = getNextSchedule(task);
-  return nextSchedule === null || Date.parse(nextSchedule.dueAt) > now.getTime();
+  return nextSchedule === null ? Infinity : Date.parse(nextSchedule.dueAt);
+}
+
+export function isListedAsMissed(task: Task, now: Date): boolean {
+  return getMissedListingEndMs(task) > now.getTime();
 }
 
 /** True for open tasks, missed tasks that are still listed, and recent history. */

@@ -1,6 +1,7 @@
 import { getInitialSchedule } from '../recurrence';
 import type { Task, TaskMutation } from '../schemas';
-import { getLatestTimestamp, isLatestWrite } from './lastWriteWins';
+import { isLatestWrite } from './lastWriteWins';
+import { recordWrite } from './occurrenceChain';
 
 /** The fields of a new task that come from the caller's identity and not from the draft. */
 export type TaskOrigin = Pick<Task, 'ownerId' | 'creatorId' | 'spaceId' | 'createdVia'>;
@@ -37,18 +38,17 @@ export function createFirstOccurrence(
   };
 }
 
+/** Deletions and restorations compete only with each other, so no edit brings a series back. */
+function writeDeletedAt(occurrences: Task[], deletedAt: string | null, updatedAt: string): Task[] {
+  return occurrences.every(task => isLatestWrite(updatedAt, task.fieldUpdatedAt.deletedAt))
+    ? occurrences.map(task => recordWrite({ ...task, deletedAt }, 'deletedAt', updatedAt))
+    : occurrences;
+}
+
 export function deleteSeries(occurrences: Task[], updatedAt: string): Task[] {
-  return occurrences.map(task =>
-    task.deletedAt !== null && task.deletedAt >= updatedAt
-      ? task
-      : { ...task, deletedAt: updatedAt, updatedAt: getLatestTimestamp(updatedAt, task.updatedAt) },
-  );
+  return writeDeletedAt(occurrences, updatedAt, updatedAt);
 }
 
 export function restoreSeries(occurrences: Task[], updatedAt: string): Task[] {
-  return occurrences.map(task =>
-    task.deletedAt !== null && isLatestWrite(updatedAt, task.deletedAt)
-      ? { ...task, deletedAt: null, updatedAt: getLatestTimestamp(updatedAt, task.updatedAt) }
-      : task,
-  );
+  return writeDeletedAt(occurrences, null, updatedAt);
 }

@@ -1,3 +1,4 @@
+import type { Task } from '../schemas';
 import { toTimestamp } from '../time';
 import { getMissedDeadlineMs, isActiveTask, isPastDeadline, markMissed } from './advanceTask';
 import { isLatestWrite } from './lastWriteWins';
@@ -9,6 +10,14 @@ import {
   revertLaterMissedMarking,
   type OccurrenceChain,
 } from './occurrenceChain';
+
+/** True if the status or the schedule of `task` was written after `updatedAt`. */
+function hasLaterWrite({ fieldUpdatedAt }: Task, updatedAt: string): boolean {
+  return (
+    !isLatestWrite(updatedAt, fieldUpdatedAt.status) ||
+    !isLatestWrite(updatedAt, fieldUpdatedAt.schedule)
+  );
+}
 
 /** A completion applies whatever its age, so that none is lost. */
 export function completeOccurrence(chain: OccurrenceChain, updatedAt: string): OccurrenceChain {
@@ -30,7 +39,7 @@ export function completeOccurrence(chain: OccurrenceChain, updatedAt: string): O
 /** Skips an active occurrence, or dismisses a missed one. */
 export function skipOccurrence(chain: OccurrenceChain, updatedAt: string): OccurrenceChain {
   const [task, ...successors] = chain;
-  if (task.status === 'done' || task.dismissedAt !== null) {
+  if (task.status === 'done' || task.dismissedAt !== null || hasLaterWrite(task, updatedAt)) {
     return chain;
   }
   const skippedTask = recordUserWrite(
@@ -62,10 +71,7 @@ export function snoozeOccurrence(
   updatedAt: string,
 ): OccurrenceChain {
   const [task] = revertLaterMissedMarking(chain, updatedAt);
-  const isLatest =
-    isLatestWrite(updatedAt, task.fieldUpdatedAt.status) &&
-    isLatestWrite(updatedAt, task.fieldUpdatedAt.schedule);
-  if (!isActiveTask(task) || !isLatest) {
+  if (!isActiveTask(task) || hasLaterWrite(task, updatedAt)) {
     return chain;
   }
   return [recordUserWrite(markActive({ ...task, snoozeUntil }), 'status', updatedAt)];

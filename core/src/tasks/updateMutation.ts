@@ -1,4 +1,12 @@
-import { alignToRule, moveToTimezone, normalizeSchedule, omitPastOccurrences } from '../recurrence';
+import {
+  alignToRule,
+  getLocalDue,
+  hasDueTime,
+  moveToTimezone,
+  normalizeSchedule,
+  omitPastOccurrences,
+  type DueSchedule,
+} from '../recurrence';
 import { taskContentSchema, type Schedule, type Task, type TaskChanges } from '../schemas';
 import { DAY_MS } from '../time';
 import { isActiveTask } from './advanceTask';
@@ -42,6 +50,12 @@ export function getEditedSchedule(
   return omitPastOccurrences(alignedSchedule, now.getTime() - DAY_MS);
 }
 
+/** True if `schedule` has another rule than `task` and begins on a later date. */
+function startsNewRuleAfter(task: Task, schedule: DueSchedule): boolean {
+  const hasNewRule = schedule.rrule !== null && schedule.rrule !== task.rrule;
+  return hasNewRule && hasDueTime(task) && getLocalDue(schedule).date > getLocalDue(task).date;
+}
+
 function rescheduleOccurrence(
   chain: OccurrenceChain,
   requestedSchedule: Schedule,
@@ -67,12 +81,18 @@ function rescheduleOccurrence(
   );
   const reactivatesMissedTask =
     task.status === 'missed' &&
-    successors.length === 0 &&
+    (successors.length === 0 || schedule.rrule === null) &&
     isDueTimeChanged &&
     isLatestWrite(updatedAt, task.dismissedAt);
-  return isActiveTask(task) || reactivatesMissedTask
-    ? [markActive(editedTask)]
-    : appendSuccessor(editedTask);
+  if (isActiveTask(task) || reactivatesMissedTask) {
+    return [markActive(editedTask)];
+  }
+  if (hasDueTime(schedule) && startsNewRuleAfter(task, schedule)) {
+    // An ended occurrence has no alerts, so its successor takes the rule's first match.
+    const endedTask = recordUserWrite({ ...task, rrule: schedule.rrule }, 'schedule', updatedAt);
+    return appendSuccessor(endedTask, schedule);
+  }
+  return appendSuccessor(editedTask);
 }
 
 /** Applies `changes` to the targeted occurrence and the later ones. Each field's last write wins. */

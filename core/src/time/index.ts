@@ -1,3 +1,3 @@
 export * from './durations';
-export { normalizeTimezone } from './timezoneNames';
+export { findRuntimeTimezone, normalizeTimezone } from './timezoneNames';
 export * from './wallClock';

@@ -1,9 +1,7 @@
-import { DAY_MS, HOUR_MS } from '../time';
+import { MIN_OCCURRENCE_DURATION_MS } from '../tasks';
+import { DAY_MS } from '../time';
 import { listLeadingCandidates, sortByFireTime, type Candidate } from './candidates';
 import type { Occurrence } from './occurrences';
-
-/** A day less the largest DST shift. */
-const MIN_OCCURRENCE_INTERVAL_MS = DAY_MS - 2 * HOUR_MS;
 
 /** What a plan selects from. An occurrence that is due by `horizonMs` is imminent. */
 export interface CandidatePool {
@@ -15,13 +13,13 @@ export interface CandidatePool {
 }
 
 function listImminentOccurrences(occurrence: Occurrence, horizonMs: number): Occurrence[] {
-  const dueMs = Date.parse(occurrence.task.dueAt);
+  const dueMs = Date.parse(occurrence.fields.dueAt);
   if (dueMs > horizonMs) {
     return [];
   }
   // Projecting a successor is the most expensive step, so it is skipped if it cannot be imminent.
   const successor =
-    dueMs + MIN_OCCURRENCE_INTERVAL_MS <= horizonMs ? occurrence.getSuccessor() : null;
+    dueMs + MIN_OCCURRENCE_DURATION_MS <= horizonMs ? occurrence.getSuccessor() : null;
   return successor ? [occurrence, ...listImminentOccurrences(successor, horizonMs)] : [occurrence];
 }
 
@@ -37,7 +35,7 @@ export function createCandidatePool(openOccurrences: Occurrence[], nowMs: number
 export function listLaterOccurrences({ openOccurrences, horizonMs }: CandidatePool): Occurrence[] {
   return openOccurrences.flatMap(openOccurrence => {
     let occurrence: Occurrence | null = openOccurrence;
-    while (occurrence && Date.parse(occurrence.task.dueAt) <= horizonMs) {
+    while (occurrence && Date.parse(occurrence.fields.dueAt) <= horizonMs) {
       occurrence = occurrence.getSuccessor();
     }
     return occurrence ?? [];

@@ -10,7 +10,10 @@ export interface Candidate {
 
 /** The task id breaks a tie, so that a plan does not depend on the order of the tasks. */
 function compareCandidates(a: Candidate, b: Candidate): number {
-  return a.alert.fireMs - b.alert.fireMs || (a.occurrence.task.id < b.occurrence.task.id ? -1 : 1);
+  return (
+    a.alert.fireMs - b.alert.fireMs ||
+    (a.occurrence.openTask.id < b.occurrence.openTask.id ? -1 : 1)
+  );
 }
 
 export function sortByFireTime(candidates: readonly Candidate[]): Candidate[] {

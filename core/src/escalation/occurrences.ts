@@ -1,9 +1,9 @@
-import { hasDueTime, moveToTimezone, type DueSchedule } from '../recurrence';
+import { getNextSchedule, hasDueTime, moveToTimezone, type DueSchedule } from '../recurrence';
 import type { Task } from '../schemas';
-import { advanceTask, createSuccessor, isActiveTask } from '../tasks';
+import { advanceTask, getSuccessorId, isActiveTask } from '../tasks';
 import { SECOND_MS } from '../time';
 import { createQuietHours, type EscalationContext, type QuietHours } from './quietHours';
-import { createTimeline, type Timeline } from './timeline';
+import { createTimeline, type EscalationFields, type Timeline } from './timeline';
 
 /** The OS refuses a trigger in the past, so an immediate alert needs time to be scheduled. */
 const CATCH_UP_DELAY_MS = 5 * SECOND_MS;
@@ -24,27 +24,39 @@ export interface PlanContext extends EscalationContext {
 
 /** An open occurrence, or a projected one that will follow it. */
 export interface Occurrence {
-  task: Task & DueSchedule;
+  /** The open occurrence of the series. */
+  openTask: Task;
+  fields: EscalationFields & DueSchedule;
   timeline: Timeline;
+  /** A projected id is a SHA-1 hash, so it is computed only for the alerts that a plan selects. */
+  getTaskId(): string;
   getSuccessor(): Occurrence | null;
 }
 
-function createOccurrence(
-  task: Task & DueSchedule,
-  quietHours: QuietHours,
-  catchUpMs?: number,
-): Occurrence {
-  let successor: Occurrence | null | undefined;
+function memoizeResult<Result>(computeResult: () => Result): () => Result {
+  let cache: { result: Result } | undefined;
+  return () => {
+    cache ??= { result: computeResult() };
+    return cache.result;
+  };
+}
 
-  function getSuccessor(): Occurrence | null {
-    if (successor === undefined) {
-      const nextTask = createSuccessor(task);
-      successor = nextTask && hasDueTime(nextTask) ? createOccurrence(nextTask, quietHours) : null;
-    }
-    return successor;
+function projectSuccessor(predecessor: Occurrence, quietHours: QuietHours): Occurrence | null {
+  const schedule = getNextSchedule(predecessor.fields);
+  if (schedule === null) {
+    return null;
   }
-
-  return { task, timeline: createTimeline(task, quietHours, catchUpMs), getSuccessor };
+  const { openTask } = predecessor;
+  const { level, headsUpMin, nudgeMin } = openTask;
+  const fields = { level, headsUpMin, nudgeMin, ...schedule };
+  const successor: Occurrence = {
+    openTask,
+    fields,
+    timeline: createTimeline(fields, quietHours),
+    getTaskId: memoizeResult(() => getSuccessorId(predecessor.getTaskId(), schedule)),
+    getSuccessor: memoizeResult(() => projectSuccessor(successor, quietHours)),
+  };
+  return successor;
 }
 
 /** Returns the time of the due alert if the change moved the due time from the future to the past. */
@@ -70,6 +82,13 @@ export function listOpenOccurrences(tasks: readonly Task[], context: PlanContext
       return [];
     }
     const change = timezoneChange ?? { previousTimezone: storedTask.tz, changedAt: nowTimestamp };
-    return createOccurrence(task, quietHours, findCatchUpMs(task, change));
+    const occurrence: Occurrence = {
+      openTask: task,
+      fields: task,
+      timeline: createTimeline(task, quietHours, findCatchUpMs(task, change)),
+      getTaskId: () => task.id,
+      getSuccessor: memoizeResult(() => projectSuccessor(occurrence, quietHours)),
+    };
+    return occurrence;
   });
 }

@@ -40,7 +40,7 @@ function isDueOrAlarm({ alert }: Candidate): boolean {
 }
 
 function getAlertId({ occurrence, alert }: Candidate): string {
-  return `${occurrence.task.id}/${alert.kind}/${alert.fireMs}`;
+  return `${occurrence.getTaskId()}/${alert.kind}/${alert.fireMs}`;
 }
 
 /** Yields up to `maxCount` due alerts and first alarms of the later occurrences, soonest first. */
@@ -108,8 +108,10 @@ function findFirstOmittedDueAlert(
 }
 
 function toPlannedAlert(candidate: Candidate): PlannedAlert {
-  const { id: taskId, seriesId, title, level, dueAt, snoozeUntil } = candidate.occurrence.task;
-  const taskFields = { taskId, seriesId, title, level, dueAt, snoozeUntil };
+  const { openTask, fields, getTaskId } = candidate.occurrence;
+  const { seriesId, title, level } = openTask;
+  const { dueAt, snoozeUntil = null } = fields;
+  const taskFields = { taskId: getTaskId(), seriesId, title, level, dueAt, snoozeUntil };
   return { id: getAlertId(candidate), ...taskFields, ...toOccurrenceAlert(candidate.alert) };
 }
 

@@ -1,7 +1,7 @@
 /** The alerts of one occurrence. Each is computed on request, because a firm task has about 285. */
 import type { DueSchedule } from '../recurrence';
 import type { Schedule, Task } from '../schemas';
-import { getMissedDeadlineMs } from '../tasks';
+import { getMissedDeadlineMs, MIN_OCCURRENCE_DURATION_MS } from '../tasks';
 import { MINUTE_MS } from '../time';
 import { findNudgeAfter, GENTLE_NUDGE_COUNT } from './nudges';
 import type { QuietHours } from './quietHours';
@@ -72,8 +72,8 @@ export function createTimeline(
   let deadlineMs: number | undefined;
 
   function isBeforeDeadline(instantMs: number): boolean {
-    // The deadline follows `dueMs` and needs a rule expansion, which most timelines can avoid.
-    if (instantMs <= dueMs) {
+    // The deadline needs a rule expansion, which most timelines can avoid.
+    if (instantMs < dueMs + MIN_OCCURRENCE_DURATION_MS) {
       return true;
     }
     deadlineMs ??= getMissedDeadlineMs(task);

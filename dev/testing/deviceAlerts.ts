@@ -4,7 +4,8 @@ import type { TaskDraft } from '@duebell/core';
 
 import { formatLocal } from './alertFixtures';
 import { buildDraft, buildSchedule, resolveLocal, TEST_NOW } from './taskFixtures';
-import type { TestDevice } from './TestDevice';
+import { startSignedInDevice, type SignedInDeviceOptions, type TestDevice } from './TestDevice';
+import type { TestServer } from './testServer';
 
 /** Accepts "YYYY-MM-DDTHH:mm", or "HH:mm" on the day of `TEST_NOW`. */
 function toLocalDateTime(localTime: string) {
@@ -27,6 +28,13 @@ export async function waitUntilIdle(device: TestDevice) {
     await Promise.all(activeRuns);
     await waitUntilIdle(device);
   }
+}
+
+export async function startOfflineDevice(server: TestServer, options?: SignedInDeviceOptions) {
+  const device = await startSignedInDevice(server, options);
+  device.platform.connectivity.setHasNetwork(false);
+  await waitUntilIdle(device);
+  return device;
 }
 
 /** Ends the app's process. From then on it runs only for headless tasks. */

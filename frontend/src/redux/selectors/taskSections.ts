@@ -1,10 +1,11 @@
 import {
   addDays,
   getLocalDate,
-  isListedAsMissed,
+  getMissedListingEndMs,
   resolveLocalDateTime,
   type Task,
 } from '@duebell/core';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import type { ClockReading } from '../slices/clockSlice';
 
@@ -65,13 +66,16 @@ function getDayBounds({ nowMs, timezone }: ClockReading): DayBounds {
   };
 }
 
+/** Cached for each task object, because it expands a rule for each missed task of 30 days. */
+const getCachedListingEndMs = weakMapMemoize(getMissedListingEndMs);
+
 /** Returns null for history that Home does not list. */
 function findSectionId(task: Task, bounds: DayBounds): HomeSectionId | null {
   if (task.completedAt !== null) {
     return task.completedAt >= bounds.todayStartAt ? 'doneToday' : null;
   }
   if (task.status === 'missed') {
-    return isListedAsMissed(task, new Date(bounds.nowAt)) ? 'overdue' : null;
+    return getCachedListingEndMs(task) > Date.parse(bounds.nowAt) ? 'overdue' : null;
   }
   if (task.dueAt === null || task.dueAt >= bounds.tomorrowStartAt) {
     return 'upcoming';

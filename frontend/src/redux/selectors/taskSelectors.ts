@@ -1,31 +1,24 @@
-import {
-  advanceTasks,
-  applyTaskMutations,
-  countActiveTasks,
-  createOwnOrigin,
-  type Task,
-} from '@duebell/core';
+import type { Task } from '@duebell/core';
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import type { StoreState } from '../store';
 import { selectUserId } from './accountSelectors';
+import { advanceStoredTasks } from './advancedTasks';
+import { createQueueReplayer } from './queueReplay';
 
-/** The confirmed tasks with the pending mutations applied. Includes deleted series. */
-export const selectStoredTasks = createSelector(
+const selectQueueReplayer = createSelector(
   [
     (state: StoreState) => state.taskQueue.confirmedTasks,
-    (state: StoreState) => state.taskQueue.pendingMutations,
     (state: StoreState) => state.clock.timezone,
     selectUserId,
   ],
-  (confirmedTasks, pendingMutations, timezone, userId): Task[] =>
-    userId === null
-      ? []
-      : applyTaskMutations(confirmedTasks, pendingMutations, {
-          timezone,
-          origin: createOwnOrigin(userId, 'app'),
-          activeTaskCount: countActiveTasks(confirmedTasks),
-        }).tasks,
+  createQueueReplayer,
+);
+
+/** The confirmed tasks with the pending mutations applied. Includes deleted series. */
+export const selectStoredTasks = createSelector(
+  [selectQueueReplayer, (state: StoreState) => state.taskQueue.pendingMutations],
+  (replayQueue, pendingMutations): Task[] => replayQueue(pendingMutations),
 );
 
 /** The tasks as the user sees them: in the device's timezone and advanced to the current time. */
@@ -36,7 +29,7 @@ export const selectCurrentTasks = createSelector(
     (state: StoreState) => state.clock.timezone,
   ],
   (tasks, nowMs, timezone): Task[] =>
-    advanceTasks(tasks, new Date(nowMs), timezone).filter(task => task.deletedAt === null),
+    advanceStoredTasks(tasks, new Date(nowMs), timezone).filter(task => task.deletedAt === null),
   // The default cache would keep one result for each `nowMs`.
   { memoize: lruMemoize },
 );

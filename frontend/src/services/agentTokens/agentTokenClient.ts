@@ -8,6 +8,7 @@ import {
 import type { AxiosInstance } from 'axios';
 
 import type { Biometrics } from '../../platform/biometrics';
+import { assertHasNetwork } from '../api/httpClient';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 
@@ -43,9 +44,7 @@ export function createAgentTokenClient(
 
   async function createToken(request: AgentTokenRequest): Promise<CreatedAgentToken | null> {
     // `http` makes the same check, but only after the user has answered the prompt.
-    if (!store.getState().connection.hasNetwork) {
-      throw new ServiceError('offline', 'the device has no network connection');
-    }
+    assertHasNetwork(store);
     if (!(await authenticateDeviceOwner(platform.biometrics))) {
       return null;
     }

@@ -1,4 +1,4 @@
-import { DAY_MS, type PlannedAlert } from '@duebell/core';
+import { SECOND_MS } from '@duebell/core';
 
 import type { Alarm } from '../../platform/alarm';
 import { alarmStopped } from '../../redux/slices/alertsSlice';
@@ -7,16 +7,18 @@ import type { ServiceContext } from '../serviceContext';
 import type { TaskEditor } from '../tasks/taskEditor';
 import { applyButtonPress, applyRecordedPresses, type AlertButton } from './alertActions';
 import type { AlertTarget } from './alertReference';
+import { createInAppAlerts, type InAppAlerts } from './inAppAlerts';
 import { registerChannels } from './notificationChannels';
 import { reconcileAlerts } from './reconcileAlerts';
 import { buildTrialAlarm } from './trialAlarm';
 
-type BlockedAlertListener = (alert: PlannedAlert) => void;
+const MAX_RETRY_COUNT = 3;
+const RETRY_DELAY_MS = 5 * SECOND_MS;
 
-export interface AlertManager {
+export interface AlertManager extends Pick<InAppAlerts, 'addBlockedAlertListener'> {
   /**
    * Applies the recorded alarm presses and brings the OS in line with the store. It does nothing
-   * until the store is loaded. Never rejects: a failure is reported and the next replan repairs it.
+   * until the store is loaded. Never rejects: a failure is reported and retried.
    */
   replan(): Promise<void>;
   /** A replan that also schedules again the alerts that the OS lists as pending. */
@@ -24,40 +26,45 @@ export interface AlertManager {
   /** Stores the edit, stops the task's alarm and replans. If the write fails, it rejects and the alarm continues. */
   answerAlert(target: AlertTarget, button: AlertButton): Promise<void>;
   scheduleTrialAlarm(): Promise<void>;
-  /** `listener` gets each alert that fires while notifications are off. Returns the unsubscribe function. */
-  addBlockedAlertListener(listener: BlockedAlertListener): () => void;
 }
 
 export function createAlertManager(context: ServiceContext, taskEditor: TaskEditor): AlertManager {
   const { platform, store, reportError } = context;
-  const blockedAlertListeners = new Set<BlockedAlertListener>();
+  const replan = coalesceRuns(runReplan);
+  const inAppAlerts = createInAppAlerts(context, replan);
+  /** The answers that no replan has applied yet. */
   const answeredAtMsByTaskId = new Map<string, number>();
   let trialAlarm: Alarm | null = null;
   let hasChannels = false;
   let isRewriteRequested = false;
-  let cancelTimer: (() => void) | undefined;
+  let failureCount = 0;
+  let cancelRetry: (() => void) | undefined;
 
-  /** The open app raises fallback alarms and blocked alerts itself, because the OS may not. */
-  function scheduleInAppAlerts(notifications: PlannedAlert[]): void {
-    cancelTimer?.();
-    const isBlocked = store.getState().permissions.statuses.notifications !== 'granted';
-    const nextAlert = notifications.find(({ kind }) => isBlocked || kind === 'alarm');
-    if (!nextAlert) {
-      return;
+  /** Resolves to the errors. A step that later steps do not depend on reports its error and continues. */
+  async function runReplanSteps(rewritesAll: boolean): Promise<unknown[]> {
+    const errors: unknown[] = [];
+    const replanContext = { ...context, reportError: (error: unknown) => errors.push(error) };
+    try {
+      if (!hasChannels) {
+        await registerChannels(platform.notifications);
+        hasChannels = true;
+      }
+      await applyRecordedPresses(context, taskEditor).catch(replanContext.reportError);
+      const options = { rewritesAll, trialAlarm, answeredAtMsByTaskId };
+      inAppAlerts.scheduleNextAlert(await reconcileAlerts(replanContext, options));
+    } catch (error) {
+      errors.push(error);
     }
-    const delayMs = Date.parse(nextAlert.fireAt) - platform.clock.getNow().getTime();
-    // A timer's delay overflows after 24 days, so a distant alert gets its timer from a later replan.
-    cancelTimer =
-      delayMs > DAY_MS
-        ? platform.clock.setTimer(replan, DAY_MS)
-        : platform.clock.setTimer(() => raiseInAppAlert(nextAlert), delayMs);
+    return errors;
   }
 
-  function raiseInAppAlert(alert: PlannedAlert): void {
-    if (alert.kind !== 'alarm') {
-      blockedAlertListeners.forEach(listener => listener(alert));
+  /** An answer that stayed would silence the task's later alarms if the clock moved backwards. */
+  function deleteAnswers(appliedAnswers: ReadonlyMap<string, number>): void {
+    for (const [taskId, answeredAtMs] of appliedAnswers) {
+      if (answeredAtMsByTaskId.get(taskId) === answeredAtMs) {
+        answeredAtMsByTaskId.delete(taskId);
+      }
     }
-    replan();
   }
 
   async function runReplan(): Promise<void> {
@@ -65,25 +72,25 @@ export function createAlertManager(context: ServiceContext, taskEditor: TaskEdit
     if (sessionStatus === 'loading' || sessionStatus === 'loadFailed') {
       return;
     }
-    if (!hasChannels) {
-      await registerChannels(platform.notifications);
-      hasChannels = true;
-    }
-    await applyRecordedPresses(context, taskEditor).catch(reportError);
-
+    cancelRetry?.();
+    const answers = new Map(answeredAtMsByTaskId);
     const rewritesAll = isRewriteRequested;
     isRewriteRequested = false;
-    try {
-      scheduleInAppAlerts(
-        await reconcileAlerts(context, { rewritesAll, trialAlarm, answeredAtMsByTaskId }),
-      );
-    } catch (error) {
-      isRewriteRequested ||= rewritesAll;
-      throw error;
+
+    const errors = await runReplanSteps(rewritesAll);
+    if (errors.length === 0) {
+      failureCount = 0;
+      deleteAnswers(answers);
+      return;
+    }
+    // One cause usually fails every notification of the plan.
+    reportError(errors[0]);
+    isRewriteRequested ||= rewritesAll;
+    failureCount += 1;
+    if (failureCount <= MAX_RETRY_COUNT) {
+      cancelRetry = platform.clock.setTimer(replan, RETRY_DELAY_MS);
     }
   }
-
-  const replan = coalesceRuns(() => runReplan().catch(reportError));
 
   async function answerAlert(
     { taskId, seriesId }: AlertTarget,
@@ -114,9 +121,6 @@ export function createAlertManager(context: ServiceContext, taskEditor: TaskEdit
       trialAlarm = buildTrialAlarm(platform.clock.getNow());
       return replan();
     },
-    addBlockedAlertListener: listener => {
-      blockedAlertListeners.add(listener);
-      return () => blockedAlertListeners.delete(listener);
-    },
+    addBlockedAlertListener: inAppAlerts.addBlockedAlertListener,
   };
 }

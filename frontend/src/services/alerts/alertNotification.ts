@@ -38,6 +38,17 @@ export function parseNotifiedAlert({ data }: Notification): NotifiedAlert | unde
     : undefined;
 }
 
+export function listNotifiedAlerts(notifications: Notification[]): NotifiedAlert[] {
+  return notifications.flatMap(notification => parseNotifiedAlert(notification) ?? []);
+}
+
+/** True if `alerts` has a later one for the task of `alert`. */
+export function hasLaterAlert(alerts: NotifiedAlert[], alert: NotifiedAlert): boolean {
+  return alerts.some(
+    ({ taskId, fireAtMs }) => taskId === alert.taskId && fireAtMs > alert.fireAtMs,
+  );
+}
+
 function buildAndroidOptions(alert: PlannedAlert): NotificationAndroid {
   const options = { ...BASE_ANDROID_OPTIONS, channelId: getAlertChannel(alert).id };
   if (alert.kind === 'limitNotice') {

@@ -1,12 +1,7 @@
-import {
-  advanceTasks,
-  createSuccessor,
-  isActiveTask,
-  type PlannedAlert,
-  type Task,
-} from '@duebell/core';
+import { createSuccessor, isActiveTask, type PlannedAlert, type Task } from '@duebell/core';
 import { z } from 'zod';
 
+import { advanceStoredTasks } from '../../redux/selectors/advancedTasks';
 import { selectStoredTasks } from '../../redux/selectors/taskSelectors';
 import type { ServiceContext } from '../serviceContext';
 
@@ -33,7 +28,7 @@ export function toAlertReference({
 /** Reads the device clock, because the store's reading is stale in the background. */
 export function listActiveTasks({ platform: { clock }, store }: ServiceContext): Task[] {
   const tasks = selectStoredTasks(store.getState());
-  return advanceTasks(tasks, clock.getNow(), clock.getTimezone()).filter(isActiveTask);
+  return advanceStoredTasks(tasks, clock.getNow(), clock.getTimezone()).filter(isActiveTask);
 }
 
 /** Finds the open occurrence, or the projected one whose heads-up can fire while that is open. */

@@ -1,26 +1,19 @@
 import { toTimestamp, type Settings, type Task, type TimezoneChange } from '@duebell/core';
 import type { Notification } from '@notifee/react-native';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { Alarm } from '../../platform/alarm';
 import type { PlatformServices } from '../../platform/platformServices';
 import { selectSettings, selectUserId } from '../../redux/selectors/accountSelectors';
 import type { ClockReading } from '../../redux/slices/clockSlice';
 import type { PermissionStatuses } from '../../redux/slices/permissionsSlice';
+import { readClock } from '../clock/clockTicker';
 import { refreshPermissions } from '../permissions/permissionStatuses';
 import type { ServiceContext } from '../serviceContext';
+import { STORED_LAST_PLAN } from '../storage/storageFormat';
 import { readStoredValue, writeStoredValue } from '../storage/storedValues';
-import { alertReferenceSchema, listActiveTasks } from './alertReference';
+import { listActiveTasks } from './alertReference';
 
-/** What one replan passes to the next, which may run in another process. */
-const STORED_LAST_PLAN = {
-  key: 'lastAlertPlan',
-  schema: z.object({
-    timezone: z.string(),
-    timezoneChange: z.object({ previousTimezone: z.string(), changedAt: z.string() }),
-    fallbackAlarms: z.array(alertReferenceSchema.extend({ id: z.string(), title: z.string() })),
-  }),
-};
 type LastPlan = z.infer<typeof STORED_LAST_PLAN.schema>;
 
 /** The state of the app and of the OS that one replan works from. */
@@ -60,11 +53,7 @@ export async function readAlertSnapshot(context: ServiceContext): Promise<AlertS
       readStoredValue(platform.storage, STORED_LAST_PLAN),
     ]);
   // The clock is read last, so an alert that fired during the reads is not scheduled again.
-  const clock = {
-    nowMs: platform.clock.getNow().getTime(),
-    timezone: platform.clock.getTimezone(),
-    uses24HourClock: platform.clock.uses24HourClock(),
-  };
+  const clock = readClock(platform.clock);
   return {
     os: platform.os,
     clock,

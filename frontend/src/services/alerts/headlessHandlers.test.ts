@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import {} from '../../../../backend/src/tasks/jobs';
+import { markMissedTasks } from '../../../../backend/src/tasks/jobs';
 import { formatLocal } from '../../../../dev/testing/alertFixtures';
 import {
   advanceDeviceTo,
@@ -13,6 +13,7 @@ import {
   listDueDeliveryTimes,
   openApp,
   pressLatestNotification,
+  startOfflineDevice,
   waitUntilIdle,
 } from '../../../../dev/testing/deviceAlerts';
 import { createUserClient } from '../../../../dev/testing/httpClient';
@@ -32,12 +33,6 @@ async function startDeviceAndClient(os: 'ios' | 'android', testServer = server) 
   const subject = randomUUID();
   const client = await createUserClient(testServer, { identityToken: `test:${subject}` });
   return { client, device: await startSignedInDevice(testServer, { os, subject }) };
-}
-
-async function startOfflineDevice(os: 'ios' | 'android') {
-  const device = await startSignedInDevice(server, { os });
-  device.platform.connectivity.setHasNetwork(false);
-  return device;
 }
 
 /** Returns the stored mutations that follow the task's creation. */
@@ -72,7 +67,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it('Done on a notification cancels the pending alerts without a network', async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await deliverDueAlert(device);
 
     pressLatestNotification(device, 'done');
@@ -82,7 +77,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it('Done that cannot be stored leaves the nudges pending', async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await deliverDueAlert(device);
     device.platform.storage.failsWrites = true;
 
@@ -93,7 +88,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it('Snooze on a notification alerts 10 minutes later', async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await deliverDueAlert(device);
 
     pressLatestNotification(device, 'snooze');
@@ -103,7 +98,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it.each(['done', 'snooze'] as const)('a repeated %s action changes nothing', async actionId => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await deliverDueAlert(device);
     pressLatestNotification(device, actionId);
     await advanceDeviceTo(device, '10:24');
@@ -114,7 +109,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it("Done on today's heads-up completes today's occurrence and marks yesterday's missed", async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await createTaskDueAt(device, '10:20', { level: 'gentle', rrule: 'FREQ=DAILY' });
     await closeApp(device);
     await advanceDeviceTo(device, '2027-01-08T10:06');
@@ -126,7 +121,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   });
 
   it("an alarm's Snooze counts from the press", async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await recordAlarmPress(device, 'snooze');
 
     await advanceDeviceTo(device, '10:26');
@@ -139,7 +134,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   it.each(['done', 'snooze'] as const)(
     "an alarm's %s applies once if its acknowledgement fails",
     async button => {
-      const device = await startOfflineDevice(os);
+      const device = await startOfflineDevice(server, { os });
       vi.spyOn(device.platform.alarm, 'acknowledgePresses').mockRejectedValueOnce(
         new Error('simulated failure'),
       );
@@ -151,7 +146,7 @@ describe.each(['ios', 'android'] as const)('with the app killed on %s', os => {
   );
 
   it("an alarm's Done stays recorded until it can be stored", async () => {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     await recordAlarmPress(device, 'done');
     device.platform.storage.failsWrites = true;
     await openApp(device);
@@ -187,7 +182,7 @@ describe('with the app killed on Android only', () => {
   });
 
   it('an app update schedules the dropped triggers again', async () => {
-    const device = await startOfflineDevice('android');
+    const device = await startOfflineDevice(server);
     await createTaskDueAt(device, '10:20');
     await closeApp(device);
     device.platform.notifications.forceStop();
@@ -227,7 +222,7 @@ describe('a daily task that is ignored offline for three days', () => {
     const { device, client } = await startDeviceAndClient('android', ownServer);
     await ignoreDailyTask(device);
     ownServer.clock.advanceTo(device.platform.clock.getNow().toISOString());
-    await ownServer.context;
+    await markMissedTasks(ownServer.context);
 
     device.platform.connectivity.setHasNetwork(true);
     pressLatestNotification(device, 'done');
@@ -247,7 +242,7 @@ describe('five daily tasks, with the app never opened for 7 days,', () => {
   );
 
   async function simulateUnopenedWeek(os: 'ios' | 'android') {
-    const device = await startOfflineDevice(os);
+    const device = await startOfflineDevice(server, { os });
     for (const dueTime of dueTimes) {
       await createTaskDueAt(device, dueTime, { rrule: 'FREQ=DAILY' });
     }

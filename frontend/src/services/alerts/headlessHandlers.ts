@@ -13,9 +13,9 @@ export function registerHeadlessHandlers(services: AppServices): void {
     }
     refreshClock(services);
     await runLocalWork().catch(reportError);
-    if (await synchronizer.requestSync()) {
-      await alerts.replan();
-    }
+    await synchronizer.requestSync();
+    // A sync that fails can still have changed tasks in an earlier request.
+    await alerts.replan();
   }
 
   platform.notifications.onBackgroundEvent(async event => {

@@ -27,7 +27,7 @@ function listFiredFallbackAlarms({ lastPlan, clock }: AlertSnapshot): Alarm[] {
  * fallback alarms.
  */
 export async function reconcileRingingAlarms(
-  { platform, store }: ServiceContext,
+  { platform, store, reportError }: ServiceContext,
   snapshot: AlertSnapshot,
   answeredAtMsByTaskId: ReadonlyMap<string, number>,
 ): Promise<Alarm[]> {
@@ -51,7 +51,7 @@ export async function reconcileRingingAlarms(
     store.dispatch(ringingAlarmsChanged(ringingAlarms));
   }
   for (const { id } of ringingNativeAlarms.filter(alarm => !keepsRinging(alarm))) {
-    await platform.alarm.stopAlarm(id);
+    await platform.alarm.stopAlarm(id).catch(reportError);
   }
   return fallbackAlarms;
 }

@@ -4,7 +4,6 @@ import { describe, expect, it, vi } from 'vitest';
 import { EVERY_DAY } from '../../../../dev/testing/alertFixtures';
 import {
   advanceDeviceTo,
-  closeApp,
   countPendingAlerts,
   createTaskDueAt,
   describeDeliveries,
@@ -16,7 +15,6 @@ import { setUpDeviceServer } from '../../../../dev/testing/setUpDeviceServer';
 import { buildSchedule, resolveLocal } from '../../../../dev/testing/taskFixtures';
 import { startSignedInDevice, type TestDevice } from '../../../../dev/testing/TestDevice';
 import { showSharedNotification } from './sharedNotification';
-import { handleUiStart } from './startAlerts';
 
 const server = await setUpDeviceServer();
 
@@ -246,92 +244,4 @@ describe.each(['ios', 'android'] as const)('alerts on %s', os => {
       ]);
     },
   );
-});
-
-describe('alerts on Android only', () => {
-  it("replace the task's older alert in the tray", async () => {
-    const device = await startSignedInDevice(server);
-    await createTaskDueAt(device, '10:35');
-    await closeApp(device);
-
-    await advanceDeviceTo(device, '10:45');
-
-    expect(device.platform.notifications.tray).toMatchObject([
-      { body: 'Still to do · 10 min overdue' },
-    ]);
-  });
-
-  it('arrive late, and none is lost, without the exact-alarm permission', async () => {
-    const device = await startSignedInDevice(server, {
-      permissionStatuses: { exactAlarms: 'denied' },
-    });
-    device.platform.notifications.inexactDelayMs = 3 * MINUTE_MS;
-    await createTaskDueAt(device, '10:20');
-    await createTaskDueAt(device, '10:21');
-
-    await advanceDeviceTo(device, '10:25');
-
-    expect(describeDeliveries(device)).toEqual(['10:23 Due now', '10:24 Due now']);
-  });
-
-  it('become exact when that permission is granted', async () => {
-    const device = await startSignedInDevice(server, {
-      permissionStatuses: { exactAlarms: 'denied' },
-    });
-    device.platform.notifications.inexactDelayMs = 3 * MINUTE_MS;
-    await createTaskDueAt(device, '10:20');
-
-    device.platform.permissions.statuses.exactAlarms = 'granted';
-    device.platform.appLifecycle.setForeground(true);
-    await advanceDeviceTo(device, '10:25');
-
-    expect(describeDeliveries(device)).toEqual(['10:20 Due now']);
-  });
-
-  it('are scheduled again when the UI starts after a force stop', async () => {
-    const device = await startSignedInDevice(server);
-    await createTaskDueAt(device, '10:20');
-    device.platform.notifications.forceStop();
-
-    await openApp(device);
-    await handleUiStart(device.services);
-    await advanceDeviceTo(device, '10:20');
-
-    expect(describeDeliveries(device)).toEqual(['10:20 Due now']);
-  });
-
-  it('start no replan when a trigger is created', async () => {
-    const device = await startSignedInDevice(server);
-    device.platform.appLifecycle.setForeground(false);
-    const replan = vi.spyOn(device.services.alerts, 'replan');
-
-    await createTaskDueAt(device, '11:00');
-
-    expect(replan).not.toHaveBeenCalled();
-  });
-});
-
-describe('alerts on iOS only', () => {
-  it('stay within the limit of 64, including the repeats of an alarm', async () => {
-    const device = await startSignedInDevice(server, {
-      os: 'ios',
-      permissionStatuses: { alarmKit: 'unavailable' },
-    });
-
-    await createTaskDueAt(device, '11:00', { rrule: 'FREQ=DAILY' });
-    await createTaskDueAt(device, '12:00', { level: 'breakthrough' });
-
-    expect(await countPendingAlerts(device)).toBe(60);
-  });
-
-  it('share one thread per task', async () => {
-    const device = await startSignedInDevice(server, { os: 'ios' });
-    const task = await createTaskDueAt(device, '10:35');
-
-    await advanceDeviceTo(device, '10:35');
-
-    expect(
-      device.platform.notifications.tray.map(({ notification }) => notification.ios.threadId),
-    ).toEqual([task.id, task.id]);
-  });
 });

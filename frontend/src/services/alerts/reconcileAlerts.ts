@@ -12,9 +12,9 @@ import {
   type DevicePlan,
   type DevicePlanOptions,
 } from './devicePlan';
+import { planLateAlerts } from './lateAlerts';
 import { reconcileRingingAlarms, reconcileScheduledAlarms } from './reconcileAlarms';
 import {
-  listDelayedNotificationIds,
   reconcileDeliveredNotifications,
   reconcilePendingNotifications,
 } from './reconcileNotifications';
@@ -59,12 +59,12 @@ export async function reconcileAlerts(
   );
   await reconcileDeliveredNotifications(context, snapshot, ringingFallbackAlarms);
 
-  const delayedIds = rewritesAll ? [] : listDelayedNotificationIds(snapshot);
+  const { delayedIds, replacements } = planLateAlerts(snapshot, rewritesAll);
   const isTrialPending =
     snapshot.userId !== null && trialAlarm !== null && trialAlarm.fireAtMs > snapshot.clock.nowMs;
   const planOptions = {
     trialAlarm: isTrialPending ? trialAlarm : null,
-    reservedCount: delayedIds.length,
+    reservedCount: delayedIds.length + replacements.length,
   };
 
   const { notifications, fallbackAlarms } = await scheduleAlarms(
@@ -74,7 +74,7 @@ export async function reconcileAlerts(
     ringingFallbackAlarms,
   );
   await reconcilePendingNotifications(context, snapshot, {
-    alerts: notifications,
+    alerts: [...replacements, ...notifications],
     delayedIds,
     rewritesAll,
   });

@@ -1,56 +1,38 @@
-import { HOUR_MS, SECOND_MS, type PlannedAlert } from '@duebell/core';
+import type { PlannedAlert } from '@duebell/core';
 import type { Notification } from '@notifee/react-native';
 
 import type { ServiceContext } from '../serviceContext';
 import {
   buildAlertNotification,
   buildAlertTrigger,
+  hasLaterAlert,
+  listNotifiedAlerts,
   parseNotifiedAlert,
-  type NotifiedAlert,
 } from './alertNotification';
 import { isAlertCurrent, type AlertTarget } from './alertReference';
 import type { AlertSnapshot } from './alertSnapshot';
 
-/** Android can deliver an inexact trigger an hour late. */
-const MAX_DELIVERY_DELAY_MS_BY_OS = { android: HOUR_MS, ios: 5 * SECOND_MS };
+interface PendingOptions {
+  alerts: PlannedAlert[];
+  delayedIds: string[];
+  rewritesAll: boolean;
+}
 
 function listIds(notifications: Notification[]): string[] {
   return notifications.flatMap(({ id }) => id ?? []);
-}
-
-/** Returns the pending notifications whose time has passed and that the OS is still to deliver. */
-export function listDelayedNotificationIds(snapshot: AlertSnapshot): string[] {
-  const { os, clock, activeTasks, pendingNotifications } = snapshot;
-
-  function isDelayed(notification: Notification): boolean {
-    const alert = parseNotifiedAlert(notification);
-    if (!alert || alert.fireAtMs > clock.nowMs) {
-      return false;
-    }
-    return (
-      clock.nowMs - alert.fireAtMs <= MAX_DELIVERY_DELAY_MS_BY_OS[os] &&
-      isAlertCurrent(activeTasks, alert)
-    );
-  }
-
-  return listIds(pendingNotifications.filter(isDelayed));
 }
 
 /** Cancels first, so that the pending count stays within the limit, then schedules soonest first. */
 export async function reconcilePendingNotifications(
   { platform, reportError }: ServiceContext,
   snapshot: AlertSnapshot,
-  {
-    alerts,
-    delayedIds,
-    rewritesAll,
-  }: { alerts: PlannedAlert[]; delayedIds: string[]; rewritesAll: boolean },
+  { alerts, delayedIds, rewritesAll }: PendingOptions,
 ): Promise<void> {
   const { pendingNotifications, permissions } = snapshot;
   const keptIds = new Set([...alerts.map(({ id }) => id), ...delayedIds]);
   const obsoleteIds = listIds(pendingNotifications).filter(id => !keptIds.has(id));
   if (obsoleteIds.length > 0) {
-    await platform.notifications.cancelTriggerNotifications(obsoleteIds);
+    await platform.notifications.cancelTriggerNotifications(obsoleteIds).catch(reportError);
   }
 
   const fingerprintById = new Map(
@@ -70,19 +52,11 @@ export async function reconcilePendingNotifications(
 
 /** Removes the delivered notifications that no longer apply, and all of them after sign-out. */
 export async function reconcileDeliveredNotifications(
-  { platform }: ServiceContext,
+  { platform, reportError }: ServiceContext,
   { os, userId, activeTasks, deliveredNotifications }: AlertSnapshot,
   ringingAlarms: AlertTarget[],
 ): Promise<void> {
-  const deliveredAlerts = deliveredNotifications.flatMap(
-    notification => parseNotifiedAlert(notification) ?? [],
-  );
-
-  function isSuperseded(alert: NotifiedAlert): boolean {
-    return deliveredAlerts.some(
-      ({ taskId, fireAtMs }) => taskId === alert.taskId && fireAtMs > alert.fireAtMs,
-    );
-  }
+  const deliveredAlerts = listNotifiedAlerts(deliveredNotifications);
 
   function isObsolete(notification: Notification): boolean {
     const alert = parseNotifiedAlert(notification);
@@ -90,7 +64,7 @@ export async function reconcileDeliveredNotifications(
       return userId === null;
     }
     // iOS groups a task's notifications in one thread instead.
-    if (os === 'android' && isSuperseded(alert)) {
+    if (os === 'android' && hasLaterAlert(deliveredAlerts, alert)) {
       return true;
     }
     return alert.kind === 'alarm'
@@ -100,6 +74,6 @@ export async function reconcileDeliveredNotifications(
 
   const obsoleteIds = listIds(deliveredNotifications.filter(isObsolete));
   if (obsoleteIds.length > 0) {
-    await platform.notifications.cancelDisplayedNotifications(obsoleteIds);
+    await platform.notifications.cancelDisplayedNotifications(obsoleteIds).catch(reportError);
   }
 }

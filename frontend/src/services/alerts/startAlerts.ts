@@ -23,7 +23,7 @@ export function startAlerts(services: AppServices): (() => void)[] {
     watchStore(store, selectSettings, alerts.replan),
     watchStore(store, state => state.clock.timezone, alerts.replan),
     watchStore(store, state => state.clock.uses24HourClock, alerts.replan),
-    platform.appLifecycle.addListener(isForeground => isForeground && alerts.replan()),
+    platform.appLifecycle.addListener(alerts.replan),
     platform.alarm.addChangeListener(alerts.replan),
     platform.notifications.onForegroundEvent(event =>
       handleForegroundEvent(event).catch(reportError),

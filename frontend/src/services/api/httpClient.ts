@@ -1,6 +1,7 @@
 import { errorResponseSchema } from '@duebell/core';
 import axios, { isAxiosError, type AxiosError, type AxiosInstance } from 'axios';
 
+import type { AppStore } from '../../redux/store';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 
@@ -25,6 +26,12 @@ function toServiceError(error: AxiosError): ServiceError {
   );
 }
 
+export function assertHasNetwork(store: AppStore): void {
+  if (!store.getState().connection.hasNetwork) {
+    throw new ServiceError('offline', 'the device has no network connection');
+  }
+}
+
 /** Returns a client that rejects with `ServiceError`, at once if there is no network. */
 export function createHttpClient(
   { platform, store }: ServiceContext,
@@ -32,9 +39,7 @@ export function createHttpClient(
 ): AxiosInstance {
   const http = axios.create({ baseURL: platform.apiUrl, timeout: REQUEST_TIMEOUT_MS });
   http.interceptors.request.use(async config => {
-    if (!store.getState().connection.hasNetwork) {
-      throw new ServiceError('offline', 'the device has no network connection');
-    }
+    assertHasNetwork(store);
     if (config.data === undefined) {
       // axios labels an empty POST body as a form, which the server refuses.
       config.headers.setContentType(false);

@@ -2,15 +2,13 @@
 import type { PushPage } from '@duebell/core';
 import type { AxiosInstance } from 'axios';
 import uuid from 'react-native-uuid';
-import { z } from 'zod';
 
 import { formatEventText } from '../../format/sharedText';
 import { selectUserId } from '../../redux/selectors/accountSelectors';
 import { showSharedNotification } from '../alerts/sharedNotification';
 import type { ServiceContext } from '../serviceContext';
+import { STORED_PUSH_CURSOR } from '../storage/storageFormat';
 import { readStoredValue, writeStoredValue } from '../storage/storedValues';
-
-const STORED_PUSH_CURSOR = { key: 'pushCursor', schema: z.int() };
 
 const TITLE_BY_EVENT_TYPE = {
   assigned: 'New request',

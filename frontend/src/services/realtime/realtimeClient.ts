@@ -13,12 +13,15 @@ export interface RealtimeClient {
   ): void;
   /** Events sent while disconnected are lost, so `listener` should refetch. */
   addConnectListener(listener: () => void): void;
+  /** Calls `listener` when the server refuses or closes the connection, as it does when a session ends. */
+  addRefusalListener(listener: () => void): void;
 }
 
 export function createRealtimeClient(
   { platform }: ServiceContext,
   getSessionToken: () => Promise<string>,
 ): RealtimeClient {
+  const refusalListeners: (() => void)[] = [];
   let cancelReconnection: (() => void) | undefined;
   const socket = io(platform.apiUrl, {
     transports: ['websocket'],
@@ -33,15 +36,14 @@ export function createRealtimeClient(
     },
   });
 
-  // Socket.IO reconnects after a transport failure, but not after the server refuses a handshake.
-  socket.on('connect_error', () => {
-    if (!socket.active) {
-      cancelReconnection = platform.clock.setTimer(
-        () => socket.connect(),
-        MAX_RECONNECTION_DELAY_MS,
-      );
-    }
-  });
+  /** Socket.IO reconnects after a transport failure, but not after a refusal. */
+  function handleRefusal(): void {
+    cancelReconnection = platform.clock.setTimer(() => socket.connect(), MAX_RECONNECTION_DELAY_MS);
+    refusalListeners.forEach(listener => listener());
+  }
+
+  socket.on('connect_error', () => !socket.active && handleRefusal());
+  socket.on('disconnect', reason => reason === 'io server disconnect' && handleRefusal());
 
   return {
     setEnabled: isEnabled => {
@@ -54,5 +56,6 @@ export function createRealtimeClient(
     },
     addEventListener: (eventName, listener) => socket.on<string>(eventName, listener),
     addConnectListener: listener => socket.on('connect', listener),
+    addRefusalListener: listener => refusalListeners.push(listener),
   };
 }

@@ -1,5 +1,6 @@
 import type { Credential } from '@duebell/core';
 
+import { assertHasNetwork } from '../api/httpClient';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
 
@@ -9,9 +10,7 @@ export async function requestCredential({
   store,
   reportError,
 }: ServiceContext): Promise<Credential> {
-  if (!store.getState().connection.hasNetwork) {
-    throw new ServiceError('offline', 'the device has no network connection');
-  }
+  assertHasNetwork(store);
   const credential = await platform.signIn.requestCredential().catch(error => {
     reportError(error);
     throw new ServiceError('prompt_failed', 'the sign-in library returned an error');

@@ -1,13 +1,10 @@
 import {
   assignmentListSchema,
-  assignmentSchema,
   eventPageSchema,
   spaceListSchema,
-  spaceSchema,
   type EventPage,
 } from '@duebell/core';
 import type { AxiosInstance } from 'axios';
-import { z } from 'zod';
 
 import { selectIsSignedIn, selectUserId } from '../../redux/selectors/accountSelectors';
 import { selectRequests, selectSentAssignments } from '../../redux/selectors/sharedSelectors';
@@ -21,19 +18,11 @@ import type { StoreState } from '../../redux/store';
 import { coalesceRuns } from '../concurrency';
 import type { ServiceContext } from '../serviceContext';
 import { ServiceError } from '../serviceError';
+import { STORED_SHARED_CONTENT } from '../storage/storageFormat';
 import { readStoredValue, writeStoredValue } from '../storage/storedValues';
 
 /** Keeps the stored value far below the 2 MB that Android allows. */
 const MAX_STORED_ITEM_COUNT = 50;
-
-const STORED_SHARED_CONTENT = {
-  key: 'sharedContent',
-  schema: z.object({
-    spaces: z.array(spaceSchema),
-    assignments: z.array(assignmentSchema),
-    feed: eventPageSchema,
-  }),
-};
 
 export interface SharedContentLoader {
   /** Fills the store with the content of the last refresh, for use offline. */

@@ -1,7 +1,8 @@
 import type { RealtimeEventName } from '@duebell/core';
 
 import { selectIsSignedIn } from '../../redux/selectors/accountSelectors';
-import { watchStore } from '../../redux/store';
+import { selectIsForeground } from '../../redux/slices/lifecycleSlice';
+import { watchStore, type StoreState } from '../../redux/store';
 import type { AppServices } from '../appServices';
 
 const SHARED_EVENT_NAMES: RealtimeEventName[] = [
@@ -11,9 +12,14 @@ const SHARED_EVENT_NAMES: RealtimeEventName[] = [
   'space:update',
 ];
 
+/** A headless start shows nothing, so it needs no shared content. */
+function selectNeedsContent(state: StoreState): boolean {
+  return selectIsSignedIn(state) && selectIsForeground(state);
+}
+
 /** Keeps the shared content current. Returns the unsubscribe functions. */
 export function startSpaces(services: AppServices): (() => void)[] {
-  const { platform, store, realtime, spaces, synchronizer, reportError } = services;
+  const { store, realtime, spaces, synchronizer, reportError } = services;
 
   realtime.addConnectListener(spaces.refreshContent);
   for (const eventName of SHARED_EVENT_NAMES) {
@@ -21,12 +27,11 @@ export function startSpaces(services: AppServices): (() => void)[] {
   }
   realtime.addEventListener('push:new', ({ cursor }) => synchronizer.syncToCursor(cursor));
   return [
-    watchStore(store, selectIsSignedIn, isSignedIn => {
-      if (isSignedIn) {
+    watchStore(store, selectNeedsContent, isNeeded => {
+      if (isNeeded) {
         spaces.loadStoredContent().catch(reportError);
         spaces.refreshContent();
       }
     }),
-    platform.appLifecycle.addListener(isForeground => isForeground && spaces.refreshContent()),
   ];
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from '../../platform/storage';
 import type { LocalData } from '../../redux/actions';
+import { splitIntoBatches } from './keyBatches';
 import {
   FORMAT_VERSION,
   MUTATION_KEY_PREFIX,
@@ -15,7 +16,6 @@ import {
   TASK_KEY_PREFIX,
 } from './storageFormat';
 import { parseStoredText, type StoredValue } from './storedValues';
-import { splitIntoBatches } from './keyBatches';
 
 const queuedMutationSchema = z.object({ sequenceNumber: z.int(), mutation: taskMutationSchema });
 

@@ -1,10 +1,17 @@
 import { selectIsSignedIn, selectUnsyncedEditCount } from '../../redux/selectors/accountSelectors';
 import { networkChanged } from '../../redux/slices/connectionSlice';
+import { selectIsForeground } from '../../redux/slices/lifecycleSlice';
 import { watchStore, type StoreState } from '../../redux/store';
 import type { AppServices } from '../appServices';
 
-function selectCanConnect(state: StoreState): boolean {
+function selectCanSync(state: StoreState): boolean {
   return selectIsSignedIn(state) && state.connection.hasNetwork;
+}
+
+/** The socket's pings cost battery. A ringing alarm needs it to stop when the task is done elsewhere. */
+function selectNeedsSocket(state: StoreState): boolean {
+  const isRinging = state.alerts.ringingAlarms.length > 0;
+  return selectCanSync(state) && (selectIsForeground(state) || isRinging);
 }
 
 function selectTimezoneToReport(state: StoreState): string | null {
@@ -22,6 +29,8 @@ export function startSync(services: AppServices): (() => void)[] {
   }
 
   realtime.addConnectListener(synchronizer.requestSync);
+  // The sync's 401 reply tells whether the session has expired or the account is deleted.
+  realtime.addRefusalListener(synchronizer.requestSync);
   realtime.addEventListener('task:changed', ({ cursor }) => synchronizer.syncToCursor(cursor));
   return [
     watchStore(store, state => state.taskQueue.pendingMutations.at(-1), syncPendingEdits),
@@ -29,12 +38,8 @@ export function startSync(services: AppServices): (() => void)[] {
     watchStore(store, selectTimezoneToReport, () =>
       settingsEditor.reportTimezone().catch(reportError),
     ),
-    watchStore(store, selectCanConnect, canConnect => {
-      realtime.setEnabled(canConnect);
-      if (canConnect) {
-        synchronizer.requestSync();
-      }
-    }),
+    watchStore(store, selectCanSync, canSync => canSync && synchronizer.requestSync()),
+    watchStore(store, selectNeedsSocket, isNeeded => realtime.setEnabled(isNeeded)),
     platform.connectivity.addListener(hasNetwork => store.dispatch(networkChanged(hasNetwork))),
     platform.appLifecycle.addListener(isForeground => isForeground && synchronizer.requestSync()),
     () => realtime.setEnabled(false),

@@ -7,6 +7,7 @@ import {
   selectUserId,
 } from '../../redux/selectors/accountSelectors';
 import { syncFailed } from '../../redux/slices/connectionSlice';
+import { selectIsForeground } from '../../redux/slices/lifecycleSlice';
 import { coalesceRuns } from '../concurrency';
 import { readPushCursor, registerPushToken, showPushes } from '../push/pushReceiver';
 import type { ServiceContext } from '../serviceContext';
@@ -92,7 +93,7 @@ export function createSynchronizer(context: ServiceContext, http: AxiosInstance)
       store.dispatch(syncFailed());
       // Without a network, the reconnect starts the next sync.
       if (store.getState().connection.hasNetwork) {
-        cancelRetry = platform.clock.setTimer(requestSync, getRetryDelayMs(failureCount));
+        cancelRetry = platform.clock.setTimer(retrySync, getRetryDelayMs(failureCount));
       }
     }
     return false;
@@ -103,6 +104,13 @@ export function createSynchronizer(context: ServiceContext, http: AxiosInstance)
   function requestSync(): Promise<boolean> {
     lastSync = requestDrain();
     return lastSync;
+  }
+
+  /** In the background the next headless task retries, which costs less battery. */
+  function retrySync(): void {
+    if (selectIsForeground(store.getState())) {
+      requestSync();
+    }
   }
 
   async function syncToCursor(cursor: number): Promise<void> {

@@ -1,4 +1,4 @@
-import { getPatternRegExp, listCandidateMatchers } from './matcherIndex';
+import { findNextMatcher, getPatternRegExp, listWordMatchers } from './matcherIndex';
 import type { Phrase, ReferenceTime } from './types';
 import { getWordAfter, getWordBefore, type Word } from './words';
 
@@ -22,8 +22,10 @@ export function findPhrases(words: Word[], { nowMs, timezone, today }: Reference
   const phrases: Phrase[] = [];
   const text = ` ${words.map(word => word.text).join(' ')} `;
   let maskedText = text;
+  const wordMatchers = words.map(word => listWordMatchers(word.text));
 
-  for (const entry of listCandidateMatchers(words)) {
+  let entry = findNextMatcher(wordMatchers, null);
+  while (entry !== null) {
     const { matcher } = entry;
     const regExp = getPatternRegExp(entry);
     regExp.lastIndex = 0;
@@ -43,11 +45,13 @@ export function findPhrases(words: Word[], { nowMs, timezone, today }: Reference
       if (interpretation !== null) {
         const { parts, requires, field = matcher.field, confidence = 'high' } = interpretation;
         phrases.push({ startIndex, endIndex, parts, requires, field, confidence });
+        wordMatchers.fill([], startIndex, endIndex);
         maskedText = maskRange(maskedText, match.index + 1, regExp.lastIndex);
       }
       // A rejected match can contain a valid one that starts at its second word.
       regExp.lastIndex = match.index + 1;
     }
+    entry = findNextMatcher(wordMatchers, entry);
   }
   return phrases.sort((a, b) => a.startIndex - b.startIndex);
 }

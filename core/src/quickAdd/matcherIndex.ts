@@ -1,7 +1,6 @@
 /** Finds the few matchers that can match a text, so that most patterns do not run. */
 import { MATCHERS } from './matchers';
 import type { Matcher } from './types';
-import type { Word } from './words';
 
 interface MatcherEntry {
   matcher: Matcher;
@@ -31,7 +30,7 @@ export function getPatternRegExp(entry: MatcherEntry): RegExp {
 }
 
 /** Returns the matchers whose keyword is in `word`, in table order. */
-function listWordMatchers(word: string): MatcherEntry[] {
+export function listWordMatchers(word: string): MatcherEntry[] {
   let matchers = matchersByWord.get(word);
   if (matchers === undefined) {
     if (matchersByWord.size >= MAX_CACHED_WORD_COUNT) {
@@ -43,13 +42,21 @@ function listWordMatchers(word: string): MatcherEntry[] {
   return matchers;
 }
 
-/** Returns the matchers whose keyword is in one of `words`, in table order. */
-export function listCandidateMatchers(words: Word[]): MatcherEntry[] {
-  const isCandidate = new Array<boolean>(MATCHER_ENTRIES.length).fill(false);
-  for (const word of words) {
-    for (const { tableIndex } of listWordMatchers(word.text)) {
-      isCandidate[tableIndex] = true;
+/**
+ * Returns the first matcher after `previous` in the table whose keyword is in some word.
+ * `wordMatchers` holds the result of `listWordMatchers` for each word.
+ */
+export function findNextMatcher(
+  wordMatchers: MatcherEntry[][],
+  previous: MatcherEntry | null,
+): MatcherEntry | null {
+  const minTableIndex = (previous?.tableIndex ?? -1) + 1;
+  let next: MatcherEntry | null = null;
+  for (const matchers of wordMatchers) {
+    const first = matchers.find(({ tableIndex }) => tableIndex >= minTableIndex);
+    if (first && (next === null || first.tableIndex < next.tableIndex)) {
+      next = first;
     }
   }
-  return MATCHER_ENTRIES.filter(({ tableIndex }) => isCandidate[tableIndex]);
+  return next;
 }

@@ -5,7 +5,7 @@ import { parseText } from '../../../dev/testing/quickAdd';
 import { getInitialSchedule, pickSchedule } from '../recurrence';
 import { scheduleSchema } from '../schemas/task';
 import cases from './cases/quick-add.json';
-import { getPatternRegExp, listCandidateMatchers, MATCHER_ENTRIES } from './matcherIndex';
+import { getPatternRegExp, listWordMatchers, MATCHER_ENTRIES } from './matcherIndex';
 import { collapseSpaces, splitWords } from './words';
 
 fc.configureGlobal({ seed: 20270107, numRuns: 1_000 });
@@ -87,7 +87,7 @@ describe('parseQuickAdd properties', () => {
       fc.property(textArbitrary, text => {
         const words = splitWords(collapseSpaces(text));
         const searchText = ` ${words.map(word => word.text).join(' ')} `;
-        const candidates = listCandidateMatchers(words);
+        const candidates = words.flatMap(word => listWordMatchers(word.text));
 
         const skippedNames = MATCHER_ENTRIES.filter(
           entry => searchText.search(getPatternRegExp(entry)) >= 0 && !candidates.includes(entry),

@@ -51,7 +51,7 @@ export function parseClockTime(text: string): ClockTime | null {
   return { hour, minute, isMeridiemMissing: !is24HourFormat };
 }
 
-/** Parses a match of `DAY_PERIOD`. */
+/** Parses a match of `DAY_PERIOD` by its first letter, which "arvo" and "nite" keep. */
 export function parseDayPeriod(text: string): DayPeriod {
   const dayPeriods: DayPeriod[] = ['morning', 'afternoon', 'evening'];
   return dayPeriods.find(dayPeriod => dayPeriod[0] === text[0]) ?? 'night';

@@ -14,6 +14,7 @@ import { LevelSheet } from '../LevelSheet/LevelSheet';
 import { SheetRow } from '../SheetRow/SheetRow';
 import { getDraftErrorText } from './draftErrorTexts';
 import { ScheduleGroup } from './ScheduleGroup';
+import { ScheduleSuggestion } from './ScheduleSuggestion';
 import { buildStyles } from './TaskFormFields.styles';
 import { TitleCard } from './TitleCard';
 import type { TaskForm } from './useTaskForm';
@@ -23,6 +24,8 @@ interface TaskFormFieldsProps {
   /** The snooze of the task that is edited, which the timeline takes into account. */
   snoozeUntil?: string | null;
   isScheduleReadOnly?: boolean;
+  /** For a new task, whose title has not been through quick add. */
+  suggestsSchedule?: boolean;
   /** Called when a sheet applies a value and when a text input loses focus. */
   onEditEnd?: () => void;
 }
@@ -32,6 +35,7 @@ export function TaskFormFields({
   form,
   snoozeUntil,
   isScheduleReadOnly,
+  suggestsSchedule,
   onEditEnd,
 }: TaskFormFieldsProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
@@ -52,6 +56,7 @@ export function TaskFormFields({
   return (
     <>
       <TitleCard form={form} onEditEnd={onEditEnd} />
+      {suggestsSchedule && <ScheduleSuggestion draft={draft} onApply={changeFields} />}
       <ScheduleGroup draft={draft} isReadOnly={isScheduleReadOnly} onChange={changeFields} />
       <ErrorText text={dueError && getDraftErrorText('dueAt', dueError.type)} />
       <FieldGroup label="How it escalates">

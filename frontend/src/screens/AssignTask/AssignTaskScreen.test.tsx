@@ -39,6 +39,17 @@ describe('Assign Task from a space', () => {
     expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
+  it('moves a schedule that is typed in the title to its fields', async () => {
+    await renderFormFromSpace();
+    await typeText('Title', 'Bins out every Tuesday at 7pm');
+
+    await pressButton('Use this time');
+
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bins out');
+    expect(screen.getByRole('button', { name: /^Due/ })).toHaveTextContent(/Tue 12 Jan, 19:00/);
+    expect(screen.getByRole('button', { name: /^Repeat/ })).toHaveTextContent(/Weekly on Tuesday/);
+  });
+
   it('requires a member', async () => {
     await renderFormFromSpace();
 

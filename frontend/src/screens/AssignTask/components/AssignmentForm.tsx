@@ -89,7 +89,7 @@ export function AssignmentForm({ title, groups, sourceTaskId }: AssignmentFormPr
         <InlineNote icon={Info} text="It stays with you, and keeps alerting, until they accept." />
       )}
       <IsOwnTaskContext value={false}>
-        <TaskFormFields form={form} />
+        <TaskFormFields form={form} suggestsSchedule={sourceTask === undefined} />
       </IsOwnTaskContext>
       <DiscardDialog hasUnsentInput={isDirty && !isSent} />
     </ScreenFrame>

@@ -25,7 +25,7 @@ export function NoAssigneesMessage({ spaceId }: { spaceId?: string }): ReactElem
           onChoose={setAddSpaceMode}
         />
       ) : (
-        <StateMessage icon={UserRoundPlus} message={`Nobody else is in ${space.name} yet.`}>
+        <StateMessage icon={UserRoundPlus} message={`Nobody else is in “${space.name}” yet.`}>
           <PillButton
             label="Invite someone"
             onPress={() => navigation.navigate('Space', { spaceId: space.id })}

@@ -21,7 +21,7 @@ body {
 #phone {
   display: flex;
   height: 100%;
-  overflow: hidden;
+  overflow: clip;
 }
 
 #alerts {

@@ -9,7 +9,7 @@ interface PermissionText {
 export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   notifications: {
     label: 'Notifications',
-    warning: "Notifications are off, so Duebell can't alert you while it's closed.",
+    warning: "Notifications are off. You'll miss reminders.",
   },
   channels: {
     label: 'Alert categories',
@@ -25,7 +25,7 @@ export const PERMISSION_TEXTS: Record<PermissionName, PermissionText> = {
   },
   alarmKit: {
     label: 'Alarms',
-    warning: "Alarms aren't allowed, so a breakthrough reminder can't keep ringing.",
+    warning: "Alarms aren't allowed, so a Breakthrough reminder can't keep ringing.",
   },
   fullScreen: {
     label: 'Full-screen alarms',

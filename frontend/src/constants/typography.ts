@@ -6,6 +6,8 @@ const BOLD = 'PlusJakartaSans-Bold';
 const EXTRA_BOLD = 'PlusJakartaSans-ExtraBold';
 
 export const MAX_FONT_SCALE = 2;
+/** The largest scale at which side-by-side and non-scrolling layouts fit a 360-point screen. */
+export const MAX_COMPACT_FONT_SCALE = 1.3;
 
 export const TEXT_VARIANTS = {
   display: { fontFamily: EXTRA_BOLD, fontSize: 38, lineHeight: 46, letterSpacing: -1 },

@@ -28,3 +28,9 @@ export function formatShortTime(timestamp: string, clock: ClockReading): string 
   }
   return formatDayAndTime(timestamp, clock);
 }
+
+/** "at 08:02" or "yesterday 08:02", for use after a word such as "Done". */
+export function formatTimePhrase(timestamp: string, clock: ClockReading): string {
+  const text = formatShortTime(timestamp, clock);
+  return getDayOffset(timestamp, clock) === 0 ? `at ${text}` : text;
+}

@@ -102,12 +102,41 @@ describe('formatTaskRowText on Thursday 2027-01-07 at 10:15', () => {
     expect(text.alertText).toBe(expectedText);
   });
 
+  it.each([
+    ['2027-01-06T21:00', 'due yesterday 21:00'],
+    ['2027-01-07T21:00', null],
+    ['2027-01-08T21:00', 'due tomorrow 21:00'],
+  ])('formats an occurrence due at %s and done today as %j', (dueTime, expectedText) => {
+    const schedule = buildSchedule(dueTime, { rrule: 'FREQ=DAILY' });
+
+    const text = formatRow({ ...schedule, status: 'done', completedAt: TEST_NOW });
+
+    expect(text.dueDetailText).toBe(expectedText);
+  });
+
+  it.each([
+    ['America/New_York', '15:00 in New York'],
+    ['Europe/Paris', null],
+  ])('formats a task fixed to 15:00 in %s as %j', (tz, expectedText) => {
+    const text = formatRow(buildSchedule('2027-01-07T15:00', { tzMode: 'fixed', tz }));
+
+    expect(text.dueDetailText).toBe(expectedText);
+  });
+
   it('describes the recurrence', () => {
     expect(formatRow({ rrule: 'FREQ=DAILY' }).recurrenceText).toBe('Daily');
   });
 
   it('names the assigner of a task that another user created', () => {
     expect(formatRow({ creatorId: 'another-user' }).assignerText).toBe('from Alex');
+  });
+
+  it("truncates the assigner's name", () => {
+    const creatorName = 'Alexandria Wilhelmina Featherstonehaugh';
+
+    const text = formatRow({ creatorId: 'another-user' }, { creatorName });
+
+    expect(text.assignerText).toBe('from Alexandria Wilhelmina Fe…');
   });
 
   it('names no assigner for a task that the owner created', () => {

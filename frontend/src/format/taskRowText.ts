@@ -1,9 +1,11 @@
 import { findNextAlert, isActiveTask, MINUTE_MS, type Settings, type Task } from '@duebell/core';
 
 import type { ClockReading } from '../redux/slices/clockSlice';
-import { formatDuration, getDayOffset } from './dateTimeText';
+import { formatDuration, formatTime, getDayOffset } from './dateTimeText';
 import { formatShortRecurrenceText } from './recurrenceText';
-import { formatShortTime } from './shortTimeText';
+import { formatMemberName } from './sharedText';
+import { formatShortTime, formatTimePhrase } from './shortTimeText';
+import { formatTimezoneName } from './timezoneText';
 
 /** A later alert is shown as a time of day, which does not change each minute. */
 const MAX_COUNTDOWN_MIN = 59;
@@ -12,6 +14,8 @@ export interface TaskRowText {
   /** "18:00", "25 min late" or "Done at 08:02". */
   timeText: string;
   isLate: boolean;
+  /** "due yesterday 21:00" or "15:00 in Berlin". */
+  dueDetailText: string | null;
   /** "nudge in 5 min" or "snoozed until 10:25". */
   alertText: string | null;
   recurrenceText: string | null;
@@ -24,12 +28,6 @@ interface TaskRowContext {
   settings: Settings;
   /** The display name of `task.creatorId`, if the device knows it. */
   creatorName: string | null;
-}
-
-/** "at 08:02" or "yesterday 08:02". */
-function formatTimePhrase(timestamp: string, clock: ClockReading): string {
-  const text = formatShortTime(timestamp, clock);
-  return getDayOffset(timestamp, clock) === 0 ? `at ${text}` : text;
 }
 
 function formatTimeText(task: Task, clock: ClockReading): string {
@@ -45,6 +43,25 @@ function formatTimeText(task: Task, clock: ClockReading): string {
     return text.charAt(0).toUpperCase() + text.slice(1);
   }
   return lateMs < MINUTE_MS ? 'Due now' : `${formatDuration(lateMs)} late`;
+}
+
+/** Identifies an occurrence that was done on another day than it was due. */
+function formatOccurrenceText(task: Task, clock: ClockReading): string | null {
+  const { rrule, dueAt, completedAt } = task;
+  if (rrule === null || dueAt === null || completedAt === null) {
+    return null;
+  }
+  const wasDoneOnDueDate = getDayOffset(dueAt, clock) === getDayOffset(completedAt, clock);
+  return wasDoneOnDueDate ? null : `due ${formatShortTime(dueAt, clock)}`;
+}
+
+/** Gives an upcoming fixed task's time in its own timezone, if the device shows another. */
+function formatFixedTimeText({ tzMode, tz, dueAt }: Task, clock: ClockReading): string | null {
+  if (tzMode !== 'fixed' || dueAt === null || Date.parse(dueAt) <= clock.nowMs) {
+    return null;
+  }
+  const timeText = formatTime(dueAt, { ...clock, timezone: tz });
+  return timeText === formatTime(dueAt, clock) ? null : `${timeText} in ${formatTimezoneName(tz)}`;
 }
 
 function formatSnoozeText(task: Task, clock: ClockReading): string | null {
@@ -74,9 +91,13 @@ export function formatTaskRowText(task: Task, context: TaskRowContext): TaskRowT
   return {
     timeText: formatTimeText(task, clock),
     isLate,
+    dueDetailText: isActiveTask(task)
+      ? formatFixedTimeText(task, clock)
+      : formatOccurrenceText(task, clock),
     alertText:
       formatSnoozeText(task, clock) ?? (isLate ? formatNextAlertText(task, context) : null),
     recurrenceText: formatShortRecurrenceText(task),
-    assignerText: isAssigned && creatorName !== null ? `from ${creatorName}` : null,
+    assignerText:
+      isAssigned && creatorName !== null ? `from ${formatMemberName(creatorName)}` : null,
   };
 }

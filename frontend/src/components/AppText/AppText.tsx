@@ -1,7 +1,8 @@
-import type { ReactElement } from 'react';
+import { useContext, type ReactElement } from 'react';
 import { Text, type TextProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { usePalette } from '../../hooks/usePalette';
 
 /** Large system text stops enlarging a variant at this size, so that titles still fit a phone. */
@@ -21,10 +22,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const variantStyle = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
+      maxFontSizeMultiplier={Math.min(maxFontScale, MAX_SCALED_FONT_SIZE / variantStyle.fontSize)}
       style={[
         variantStyle,
         { color: color ?? (isMuted ? palette.mutedText : palette.text) },

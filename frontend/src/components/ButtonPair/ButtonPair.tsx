@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { CompactView } from '../CompactView/CompactView';
 import { PillButton, type PillButtonProps } from '../PillButton/PillButton';
 import { buildStyles } from './ButtonPair.styles';
 
@@ -13,9 +13,9 @@ interface ButtonPairProps {
 export function ButtonPair({ secondary, primary }: ButtonPairProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   return (
-    <View style={styles.pair}>
+    <CompactView style={styles.pair}>
       <PillButton variant="outlined" style={styles.button} {...secondary} />
       <PillButton style={styles.button} {...primary} />
-    </View>
+    </CompactView>
   );
 }

@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, View } from 'react-native';
 
 import type { ErrorTexts } from '../../constants/errorTexts';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { AppModal } from '../AppModal/AppModal';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
 import { ErrorText } from '../ErrorText/ErrorText';
@@ -35,14 +36,11 @@ export function ConfirmationDialog({
 }: ConfirmationDialogProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const { isPending, errorText, runAction } = useAsyncAction(errorTexts);
+  // An open keyboard would cover the buttons and consume the first tap.
+  useEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <AppModal onClose={onClose}>
       <ScrollView
         style={styles.scrim}
         contentContainerStyle={styles.content}
@@ -68,6 +66,6 @@ export function ConfirmationDialog({
           </View>
         </Card>
       </ScrollView>
-    </Modal>
+    </AppModal>
   );
 }

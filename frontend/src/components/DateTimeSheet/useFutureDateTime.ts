@@ -18,6 +18,6 @@ export function useFutureDateTime(): FutureDateTime {
   const [value, setValue] = useState(() => getNextFullHour(nowMs, timezone));
   const timestamp = resolveLocalDateTime(value.date, value.time, timezone);
   const errorText =
-    Date.parse(timestamp) > nowMs ? null : 'That time has passed. Pick a later one.';
+    Date.parse(timestamp) > nowMs ? null : 'That time has passed. Choose a later one.';
   return { value, setValue, timestamp, errorText };
 }

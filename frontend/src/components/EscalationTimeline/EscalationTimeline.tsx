@@ -14,6 +14,7 @@ import { useEscalationContext } from '../../hooks/useEscalationContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { ClockReading } from '../../redux/slices/clockSlice';
 import { AppText } from '../AppText/AppText';
+import { CompactView } from '../CompactView/CompactView';
 import { InlineNote } from '../InlineNote/InlineNote';
 import { QuietHoursNote } from '../QuietHoursNote/QuietHoursNote';
 import { listEscalationStages } from './escalationStages';
@@ -40,7 +41,7 @@ export function EscalationTimeline({ task }: { task: EscalationFields }): ReactE
   const stages = listEscalationStages(listOccurrenceAlerts(task, context), level);
   return (
     <View style={styles.timeline}>
-      <View style={styles.stages}>
+      <CompactView style={styles.stages}>
         {stages.map(({ kind, label, fireAt }) => {
           const timeText = formatStageTime(fireAt, dueAt, clock);
           return (
@@ -55,7 +56,7 @@ export function EscalationTimeline({ task }: { task: EscalationFields }): ReactE
             </View>
           );
         })}
-      </View>
+      </CompactView>
       <QuietHoursNote timestamp={getLatestTimestamp(dueAt, snoozeUntil)} level={level} />
     </View>
   );

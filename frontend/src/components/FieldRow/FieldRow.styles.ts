@@ -11,5 +11,5 @@ export const buildStyles = defineStyles(() => ({
     justifyContent: 'space-between',
     columnGap: 12,
   },
-  text: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 }));

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppText } from '../AppText/AppText';
+import { StatusPill, type StatusPillProps } from '../StatusPill/StatusPill';
 import { TouchTarget } from '../TouchTarget/TouchTarget';
 import { buildStyles } from './FieldRow.styles';
 
@@ -14,6 +15,7 @@ interface FieldRowProps {
   iconColor?: string;
   label: string;
   value?: string;
+  badge?: StatusPillProps;
   /** Replaces the chevron of a pressable row. */
   accessory?: ReactNode;
   onPress?: () => void;
@@ -24,13 +26,15 @@ export function FieldRow({
   iconColor,
   label,
   value,
+  badge,
   accessory,
   onPress,
 }: FieldRowProps): ReactElement {
   const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
+  const isReadOnly = onPress === undefined && accessory === undefined;
   const row = (
-    <View style={styles.row}>
+    <View accessible={isReadOnly} style={styles.row}>
       <Icon size={20} color={iconColor ?? palette.action} />
       <View style={styles.texts}>
         <AppText variant="label" style={styles.text}>
@@ -41,8 +45,9 @@ export function FieldRow({
             {value}
           </AppText>
         )}
+        {badge && <StatusPill {...badge} />}
       </View>
-      {accessory ?? (onPress && <ChevronRight size={18} color={palette.mutedText} />)}
+      {accessory ?? (onPress && !badge && <ChevronRight size={18} color={palette.mutedText} />)}
     </View>
   );
   return onPress ? <TouchTarget onPress={() => onPress()}>{row}</TouchTarget> : row;

@@ -12,8 +12,9 @@ export const buildStyles = defineStyles(() => ({
     paddingVertical: 4,
     borderRadius: CARD_RADIUS,
   },
-  // With large text, an action that leaves less than this `flexBasis` wraps below the message.
-  content: { flexGrow: 1, flexBasis: '60%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  // An action that leaves less than `flexBasis` wraps below the message.
+  content: { flexGrow: 1, flexBasis: '50%', flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fullWidthContent: { flexBasis: '100%' },
   message: { flex: 1, marginVertical: 8 },
   actionLabel: { textAlign: 'right', textDecorationLine: 'underline' },
 }));

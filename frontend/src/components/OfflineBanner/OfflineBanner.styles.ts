@@ -1,4 +1,4 @@
-import { CARD_RADIUS, SCREEN_PADDING } from '../../constants/layout';
+import { CARD_RADIUS } from '../../constants/layout';
 import { defineStyles } from '../../hooks/useThemedStyles';
 
 export const buildStyles = defineStyles(palette => ({
@@ -7,8 +7,7 @@ export const buildStyles = defineStyles(palette => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 8,
-    marginHorizontal: SCREEN_PADDING,
-    marginVertical: 8,
+    marginVertical: 6,
     paddingHorizontal: 16,
     paddingVertical: 10,
     borderRadius: CARD_RADIUS,

@@ -26,7 +26,7 @@ export function findRecurrenceError(
     return { field: 'interval', text: `Enter a number from 1 to ${maxInterval}.` };
   }
   if (frequency === 'weekly' && weekdays.length === 0) {
-    return { field: 'days', text: 'Pick at least one day.' };
+    return { field: 'days', text: 'Choose at least one day.' };
   }
   if (count !== null && !isInRange(count, MAX_RECURRENCE_COUNT)) {
     return { field: 'end', text: `Enter a number from 1 to ${MAX_RECURRENCE_COUNT}.` };
@@ -35,7 +35,7 @@ export function findRecurrenceError(
     return { field: 'end', text: "The last day can't be before it starts." };
   }
   if (!rruleSchema.safeParse(formatRecurrence(recurrence)).success) {
-    return { field: 'days', text: 'That day comes round too rarely. Pick another.' };
+    return { field: 'days', text: 'That day comes round too rarely. Choose another.' };
   }
   return null;
 }

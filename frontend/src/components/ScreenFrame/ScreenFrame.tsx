@@ -2,10 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppText } from '../AppText/AppText';
+import { CompactView } from '../CompactView/CompactView';
 import { RoundButton } from '../RoundButton/RoundButton';
 import { TintedHeader } from '../TintedHeader/TintedHeader';
 import { buildStyles } from './ScreenFrame.styles';
@@ -27,9 +28,14 @@ export function ScreenFrame({
 }: ScreenFrameProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
   return (
     // Android draws edge to edge and does not resize for the keyboard, so it needs padding too.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.screen}
+    >
       <TintedHeader style={styles.header}>
         <RoundButton icon={ChevronLeft} accessibilityLabel="Back" onPress={navigation.goBack} />
         <AppText role="heading" variant="title" numberOfLines={2} style={styles.title}>
@@ -37,7 +43,7 @@ export function ScreenFrame({
         </AppText>
         {headerButtons}
       </TintedHeader>
-      <SafeAreaView edges={['bottom']} style={styles.screen}>
+      <View style={[styles.screen, { paddingBottom: insets.bottom }]}>
         <ScrollView
           contentContainerStyle={styles.content}
           keyboardShouldPersistTaps="handled"
@@ -45,8 +51,8 @@ export function ScreenFrame({
         >
           {children}
         </ScrollView>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
-      </SafeAreaView>
+        {Boolean(footer) && <CompactView style={styles.footer}>{footer}</CompactView>}
+      </View>
     </KeyboardAvoidingView>
   );
 }

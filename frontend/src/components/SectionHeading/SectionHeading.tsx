@@ -25,7 +25,7 @@ export function SectionHeading({
         {title}
       </AppText>
       {itemCount !== undefined && (
-        <AppText variant="detailStrong" isMuted>
+        <AppText aria-label={`${itemCount} in ${title}`} variant="detailStrong" isMuted>
           {itemCount}
         </AppText>
       )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppText } from '../AppText/AppText';
+import { CompactView } from '../CompactView/CompactView';
 import { TouchTarget } from '../TouchTarget/TouchTarget';
 import { buildStyles } from './SegmentedControl.styles';
 
@@ -25,7 +26,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useThemedStyles(buildStyles);
   const isTabList = segmentRole === 'tab';
   return (
-    <View role={isTabList ? 'tablist' : 'radiogroup'} style={styles.control}>
+    <CompactView role={isTabList ? 'tablist' : 'radiogroup'} style={styles.control}>
       {segments.map(({ value, label }) => {
         const isSelected = value === selectedValue;
         return (
@@ -49,6 +50,6 @@ export function SegmentedControl<Value extends string>({
           </TouchTarget>
         );
       })}
-    </View>
+    </CompactView>
   );
 }

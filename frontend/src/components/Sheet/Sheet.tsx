@@ -1,10 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { AppModal } from '../AppModal/AppModal';
 import { AppText } from '../AppText/AppText';
+import { CompactView } from '../CompactView/CompactView';
 import { RoundButton } from '../RoundButton/RoundButton';
 import { buildStyles } from './Sheet.styles';
 
@@ -20,14 +22,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top }]}>
+    <AppModal onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.scrim, { paddingTop: insets.top }]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.outside} />
         <View
           style={[styles.sheet, { paddingBottom: insets.bottom }]}
@@ -46,9 +46,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           >
             {children}
           </ScrollView>
-          {Boolean(footer) && <View style={styles.section}>{footer}</View>}
+          {Boolean(footer) && <CompactView style={styles.section}>{footer}</CompactView>}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </AppModal>
   );
 }

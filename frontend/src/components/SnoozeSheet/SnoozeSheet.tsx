@@ -4,8 +4,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Info from 'lucide-react-native/icons/info';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Timer from 'lucide-react-native/icons/timer';
-import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
 
 import { formatDuration } from '../../format/dateTimeText';
 import { formatShortTime } from '../../format/shortTimeText';
@@ -59,6 +59,7 @@ export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
   const { runAction } = useAsyncAction();
   const [isCustom, setIsCustom] = useState(false);
   const custom = useFutureDateTime();
+  useEffect(() => Keyboard.dismiss(), []);
 
   function snoozeAndClose(snoozeUntil: string): void {
     runAction(() => snoozeTask(task, snoozeUntil).then(onClose));
@@ -111,7 +112,7 @@ export function SnoozeSheet({ task, onClose }: SnoozeSheetProps): ReactElement {
         <FieldRow
           icon={CalendarClock}
           label="Custom"
-          value="Pick a time"
+          value="Choose a time"
           onPress={() => setIsCustom(true)}
         />
       </View>

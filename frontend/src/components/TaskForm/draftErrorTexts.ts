@@ -13,7 +13,7 @@ const DRAFT_ERROR_TEXTS: Partial<Record<string, Partial<Record<string, string>>>
     too_big: `Keep the notes to ${MAX_NOTES_LENGTH} characters or fewer.`,
     custom: UNSTORABLE_CHARACTER_TEXT,
   },
-  dueAt: { custom: 'Pick a date closer to today.' },
+  dueAt: { custom: 'Choose a date closer to today.' },
 };
 
 export function getDraftErrorText(fieldName: string, issueCode: string): string {

@@ -24,7 +24,7 @@ export const buildStyles = defineStyles(palette => ({
   summary: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   texts: { flex: 1, gap: 2 },
   doneTitle: { textDecorationLine: 'line-through' },
-  // With large text, a badge that leaves less than the details' `flexBasis` wraps below them.
+  // A badge that leaves less than the details' `flexBasis` wraps below them.
   detailLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   details: {
     flexGrow: 1,
@@ -34,6 +34,7 @@ export const buildStyles = defineStyles(palette => ({
     alignItems: 'center',
     columnGap: 5,
   },
+  fullWidthDetails: { flexBasis: '100%' },
   detail: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 4 },
   detailIcon: { flexShrink: 0 },
   detailText: { flexShrink: 1 },

@@ -7,6 +7,7 @@ import { Text, useWindowDimensions, View } from 'react-native';
 
 import { LEVEL_BADGES } from '../../constants/levels';
 import type { TaskRowText } from '../../format/taskRowText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { AppText } from '../AppText/AppText';
@@ -33,6 +34,7 @@ export function formatSummaryLabel(task: Task, text: TaskRowText): string {
   const parts = [
     task.title,
     text.timeText,
+    text.dueDetailText,
     text.alertText,
     text.assignerText,
     text.recurrenceText,
@@ -45,7 +47,9 @@ export function formatSummaryLabel(task: Task, text: TaskRowText): string {
 /** "25 min late · nudge in 5 min · from Alex", as one text that wraps between words. */
 function TimeDetail({ text }: { text: TaskRowText }): ReactElement {
   const palette = usePalette();
-  const suffixes = [text.alertText, text.assignerText].filter(suffix => suffix !== null);
+  const suffixes = [text.dueDetailText, text.alertText, text.assignerText].filter(
+    suffix => suffix !== null,
+  );
   return (
     <AppText variant="detail" isMuted>
       <AppText variant="detail" color={text.isLate ? palette.tones.danger.text : palette.mutedText}>
@@ -83,6 +87,7 @@ interface TaskSummaryProps {
 export function TaskSummary({ task, text, isChecked }: TaskSummaryProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const { width, fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const badge = findBadge(task);
   const hasSideBadge =
     width / fontScale >= MIN_WIDTH_FOR_SIDE_BADGE &&
@@ -99,7 +104,7 @@ export function TaskSummary({ task, text, isChecked }: TaskSummaryProps): ReactE
           {task.title}
         </AppText>
         <View style={styles.detailLine}>
-          <View style={styles.details}>
+          <View style={[styles.details, isLargeText && styles.fullWidthDetails]}>
             <TimeDetail text={text} />
             {text.recurrenceText !== null && (
               <IconDetail icon={Repeat} text={text.recurrenceText} />

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { CompactView } from '../CompactView/CompactView';
 import { buildStyles } from './TintedHeader.styles';
 
 const TOP_PADDING = 14;
@@ -12,6 +13,9 @@ export function TintedHeader({ style, ...viewProps }: ViewProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { paddingTop: insets.top + TOP_PADDING }, style]} {...viewProps} />
+    <CompactView
+      style={[styles.header, { paddingTop: insets.top + TOP_PADDING }, style]}
+      {...viewProps}
+    />
   );
 }

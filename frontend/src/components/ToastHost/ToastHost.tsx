@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
+import { selectUserId } from '../../redux/selectors/accountSelectors';
 import { AppText } from '../AppText/AppText';
 import { TouchTarget } from '../TouchTarget/TouchTarget';
 import type { ToastAction } from './showToast';
@@ -11,6 +14,7 @@ import { buildStyles } from './ToastHost.styles';
 
 /** Clears a screen's footer buttons. */
 const BOTTOM_OFFSET = 80;
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
 
 function ToastMessage({
   text1,
@@ -45,8 +49,13 @@ const TOAST_CONFIG: ToastConfig = { message: params => <ToastMessage {...params}
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const isMotionReduced = useReducedMotion();
+  const userId = useStoreSelector(selectUserId);
   return (
     <Toast
+      // The key discards a toast and its Undo when the account is signed out.
+      key={userId}
+      animationConfig={isMotionReduced ? NO_ANIMATION : undefined}
       config={TOAST_CONFIG}
       type="message"
       position="bottom"

@@ -105,6 +105,27 @@ describe('AlarmScreen', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('take tablets');
   });
 
+  it('closes a sheet that would cover the task after Open', async () => {
+    const device = await renderOfflineDevice();
+    await addReminder('take tablets in 5 min !!');
+    await pressButton('Settings');
+    await pressButton(/^Heads-up/);
+    await advanceAppTo(device, '10:30');
+
+    await pressButton('Open');
+
+    // A Modal covers the window even if the screen that owns it is hidden.
+    expect(screen.queryByLabelText('Minutes', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('confirms the end of the snooze', async () => {
+    await renderRingingAlarm();
+
+    await pressButton('Snooze 10 min');
+
+    expect(screen.getByText('Snoozed until 10:40')).toBeOnTheScreen();
+  });
+
   it('stays open with a message if Done cannot be stored', async () => {
     const device = await renderRingingAlarm();
     device.platform.storage.failsWrites = true;

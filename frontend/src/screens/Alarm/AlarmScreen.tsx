@@ -5,8 +5,9 @@ import { ScrollView, StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '../../components/AppText/AppText';
+import { CompactView } from '../../components/CompactView/CompactView';
 import { ALARM_COLORS } from '../../constants/alarmColors';
-import { formatDayAndTime, formatTime, getDayOffset } from '../../format/dateTimeText';
+import { formatTimePhrase } from '../../format/shortTimeText';
 import { useClock } from '../../hooks/useClock';
 import type { RingingAlarm } from '../../redux/slices/alertsSlice';
 import type { ClockReading } from '../../redux/slices/clockSlice';
@@ -38,10 +39,7 @@ function formatAlarmTexts(
   const nowMs = Math.max(clock.nowMs, alarm.fireAtMs);
   return {
     status: formatOverdueText(nowMs - alarm.dueAtMs),
-    detail:
-      getDayOffset(dueAt, clock) === 0
-        ? `Due at ${formatTime(dueAt, clock)}`
-        : `Due: ${formatDayAndTime(dueAt, clock)}`,
+    detail: `Due ${formatTimePhrase(dueAt, clock)}`,
   };
 }
 
@@ -50,7 +48,7 @@ export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
   const { status, detail } = formatAlarmTexts(alarm, useClock());
   const { answerAlarm, isPending, errorText } = useAlarmAnswer(alarm);
   return (
-    <View
+    <CompactView
       role="alertdialog"
       aria-label="Alarm"
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
@@ -95,6 +93,6 @@ export function AlarmScreen({ alarm }: { alarm: RingingAlarm }): ReactElement {
           />
         ))}
       </View>
-    </View>
+    </CompactView>
   );
 }

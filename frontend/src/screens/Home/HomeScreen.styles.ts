@@ -13,4 +13,5 @@ export const buildStyles = defineStyles(palette => ({
   quickAddContent: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 10 },
   hidden: { display: 'none' },
   tabContent: { flex: 1 },
+  footer: { paddingHorizontal: SCREEN_PADDING },
 }));

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { CompactView } from '../../components/CompactView/CompactView';
 import { OfflineBanner } from '../../components/OfflineBanner/OfflineBanner';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { TintedHeader } from '../../components/TintedHeader/TintedHeader';
@@ -15,6 +16,7 @@ import { useStoreSelector } from '../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectRequestCount } from '../../redux/selectors/sharedSelectors';
+import { AlertPermissionBanner } from './components/AlertPermissionBanner/AlertPermissionBanner';
 import { GreetingRow } from './components/GreetingRow/GreetingRow';
 import { MyTasksTab } from './components/MyTasksTab/MyTasksTab';
 import { QuickAddCard } from './components/QuickAdd/QuickAddCard';
@@ -64,7 +66,10 @@ export function HomeScreen({ route, navigation }: ScreenProps<'Home'>): ReactEle
       <View style={styles.tabContent}>{isTasksTab ? <MyTasksTab /> : <SharedTab />}</View>
       {!isTyping && (
         <SafeAreaView edges={['bottom']}>
-          <OfflineBanner />
+          <CompactView style={styles.footer}>
+            <AlertPermissionBanner position="footer" />
+            <OfflineBanner />
+          </CompactView>
         </SafeAreaView>
       )}
     </KeyboardAvoidingView>

@@ -5,7 +5,7 @@ import {
   NEW_INSTALLATION_STATUSES,
   type FakePermissionStatuses,
 } from '../../../../dev/FakePermissions';
-import { pressButton } from '../../../../dev/testing/renderApp';
+import { pressButton, pressControl } from '../../../../dev/testing/renderApp';
 import {
   addReminder,
   advanceAppTo,
@@ -95,6 +95,15 @@ describe('with notifications denied', () => {
     await returnFromSystemSettings(device, { notifications: 'granted' });
 
     expect(screen.queryByText(/^Notifications are off/)).toBeNull();
+  });
+
+  it('the banner is also on the Shared tab', async () => {
+    const device = await renderOfflineDevice();
+    await returnFromSystemSettings(device, { notifications: 'denied' });
+
+    await pressControl('tab', 'Shared');
+
+    expect(screen.getByText(/^Notifications are off/)).toBeOnTheScreen();
   });
 
   it('the open app shows the alert itself', async () => {

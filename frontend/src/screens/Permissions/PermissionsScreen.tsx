@@ -69,7 +69,8 @@ export function PermissionsScreen(): ReactElement | null {
     );
 
   return (
-    <SparseScreen footer={footer}>
+    // The key scrolls each step to its top.
+    <SparseScreen key={name} footer={footer}>
       {stepNames.length > 1 && <StepProgress stepIndex={stepIndex} stepCount={stepNames.length} />}
       <View style={styles.step}>
         <IconCircle icon={icon} size={72} />

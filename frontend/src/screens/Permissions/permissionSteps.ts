@@ -26,7 +26,7 @@ export const PERMISSION_STEPS: Record<PermissionStepName, PermissionStep> = {
     icon: AlarmClock,
     title: 'Ring through silent mode',
     explanation:
-      'A breakthrough reminder rings like an alarm clock, even in silent mode or a Focus. Other reminders never do.',
+      'A Breakthrough reminder rings like an alarm clock, even in silent mode or a Focus. Other reminders never do.',
   },
   exactAlarms: {
     icon: Timer,
@@ -41,7 +41,7 @@ export const PERMISSION_STEPS: Record<PermissionStepName, PermissionStep> = {
   fullScreen: {
     icon: Smartphone,
     title: 'See alarms on the lock screen',
-    explanation: 'A breakthrough alarm fills the screen, so you can answer it without unlocking.',
+    explanation: 'A Breakthrough alarm fills the screen, so you can answer it without unlocking.',
     instructions: ['Tap Open settings.', 'Allow full-screen notifications.', 'Come back here.'],
   },
   battery: {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { pickTime } from '../../../../dev/testing/pickDateTime';
 import { pressButton, pressControl } from '../../../../dev/testing/renderApp';
@@ -50,6 +51,25 @@ describe('quiet hours', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent('Choose two different times.');
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
+  });
+
+  it('announces the refusal to a screen reader', async () => {
+    const device = await openSettingsOffline();
+    await pressButton(/^From and until/);
+    const announceText = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await pickTime(device, 'Until', '22:00');
+
+    expect(announceText).toHaveBeenCalledWith('Choose two different times.');
+  });
+
+  it('turns on when times are saved', async () => {
+    await openSettingsOffline();
+    await pressButton(/^From and until/);
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('switch', { name: 'Quiet hours' })).toBeChecked();
   });
 
   it('turns off breakthroughInQuiet', async () => {

@@ -49,7 +49,6 @@ export function SignInScreen(): ReactElement {
 
   const footer = (
     <>
-      <SessionNotice />
       <ErrorText text={errorText} />
       {isPending && (
         <View aria-live="polite" style={styles.progress}>
@@ -69,6 +68,7 @@ export function SignInScreen(): ReactElement {
   );
   return (
     <SparseScreen footer={footer}>
+      <SessionNotice />
       <AppLogo />
       <AppText role="heading" variant="display" style={styles.title}>
         Duebell

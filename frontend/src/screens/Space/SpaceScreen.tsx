@@ -57,7 +57,7 @@ export function SpaceScreen({ route, navigation }: ScreenProps<'Space'>): ReactE
       />
       {isConfirmingLeave && (
         <ConfirmationDialog
-          title={`Leave ${space.name}?`}
+          title={`Leave “${space.name}”?`}
           message={formatLeaveWarning(space, userId)}
           choices={[
             {

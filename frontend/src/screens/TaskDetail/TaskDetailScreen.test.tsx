@@ -151,6 +151,17 @@ describe('an ended task', () => {
     expect(readTasks(device)).toMatchObject([{ status: 'done' }]);
   });
 
+  it('is not called late if it was skipped before its due time', async () => {
+    await renderTaskDetail(DAILY);
+    await pressButton('Delete');
+    await pressButton('Skip this one');
+    await openTaskDetail();
+
+    await pressButton(/^Today/);
+
+    expect(screen.getByRole('button', { name: 'Complete' })).toBeOnTheScreen();
+  });
+
   it('can be dismissed if it was missed', async () => {
     await renderTaskDetail(MISSED);
 

@@ -1,8 +1,10 @@
 import { createSuccessor, isActiveTask, type Task } from '@duebell/core';
 
-/** An occurrence from the device or from `GET /tasks`, which omits `dismissedAt`. */
-export type HistoryEntry = Pick<Task, 'id' | 'seriesId' | 'dueAt' | 'completedAt' | 'missedAt'> &
-  Partial<Pick<Task, 'dismissedAt'>>;
+/** An occurrence from the device or from `GET /tasks`. */
+export type HistoryEntry = Pick<
+  Task,
+  'id' | 'seriesId' | 'dueAt' | 'completedAt' | 'missedAt' | 'dismissedAt'
+>;
 
 export function isSkipped({ missedAt, dismissedAt }: HistoryEntry): boolean {
   return missedAt !== null && missedAt === dismissedAt;

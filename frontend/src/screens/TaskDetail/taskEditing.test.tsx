@@ -224,7 +224,7 @@ describe('the recurrence editor', () => {
 
     await pressControl('checkbox', 'Thursday');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Pick at least one day.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one day.');
     expect(screen.getByRole('button', { name: 'Done' })).toBeDisabled();
   });
 });

@@ -9,6 +9,7 @@ import { StatusPill } from '../../../components/StatusPill/StatusPill';
 import { TouchTarget } from '../../../components/TouchTarget/TouchTarget';
 import { formatDuration, formatLocalDate } from '../../../format/dateTimeText';
 import { useClock } from '../../../hooks/useClock';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../../hooks/useThemedStyles';
 import type { ClockReading } from '../../../redux/slices/clockSlice';
 import { SCOPE_LABELS } from '../scopeLabels';
@@ -39,11 +40,12 @@ interface TokenCardProps {
 
 export function TokenCard({ token, onRevoke }: TokenCardProps): ReactElement {
   const styles = useThemedStyles(buildStyles);
+  const isLargeText = useIsLargeText();
   const clock = useClock();
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLargeText && styles.fullWidthTexts]}>
           <AppText variant="strong">{token.label}</AppText>
           <AppText variant="detail" isMuted>
             {`Created ${formatCreationDate(token.createdAt, clock)} · ${formatLastUse(token.lastUsedAt, clock)}`}

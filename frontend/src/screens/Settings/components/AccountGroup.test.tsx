@@ -13,6 +13,7 @@ import {
 } from '../../../../../dev/testing/renderApp';
 import { chooseAccount, setSignInPrompt } from '../../../../../dev/testing/signInPrompt';
 import { buildDraft } from '../../../../../dev/testing/taskFixtures';
+import { renderTaskDetail } from '../../../../../dev/testing/taskForm';
 
 /** The account has one synced task, and the prompt returns the same account. */
 async function openSettings({ hasNetwork = true } = {}) {
@@ -85,6 +86,17 @@ describe('Sign out', () => {
     await pressButton('Yes, sign out');
 
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
+  });
+
+  it("removes the Undo toast of the account's last edit", async () => {
+    await renderTaskDetail();
+    await pressButton('Complete');
+    await pressButton('Settings');
+
+    await pressButton('Sign out');
+    await pressButton('Sign out anyway');
+
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
   });
 
   it('warns about unsynced edits', async () => {

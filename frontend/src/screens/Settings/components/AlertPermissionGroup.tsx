@@ -6,7 +6,6 @@ import type { ReactElement } from 'react';
 
 import { FieldGroup } from '../../../components/FieldGroup/FieldGroup';
 import { FieldRow } from '../../../components/FieldRow/FieldRow';
-import { StatusPill } from '../../../components/StatusPill/StatusPill';
 import { showErrorToast, showToast } from '../../../components/ToastHost/showToast';
 import { getPermissionActionLabel, PERMISSION_TEXTS } from '../../../constants/permissionTexts';
 import { usePalette } from '../../../hooks/usePalette';
@@ -39,7 +38,7 @@ function PermissionRow({ name }: { name: PermissionName }): ReactElement {
       icon={TriangleAlert}
       iconColor={palette.tones.warning.text}
       label={label}
-      accessory={<StatusPill tone="warning" label={getPermissionActionLabel(status)} />}
+      badge={{ tone: 'warning', label: getPermissionActionLabel(status) }}
       onPress={() => requestPermission(services, name).catch(showErrorToast)}
     />
   );
@@ -65,7 +64,7 @@ export function AlertPermissionGroup(): ReactElement {
         icon={Volume2}
         label="Try the alarm"
         value={`In ${TRIAL_DELAY_SECONDS} s`}
-        onPress={scheduleTrialAlarm}
+        onPress={() => scheduleTrialAlarm().catch(showErrorToast)}
       />
     </FieldGroup>
   );

@@ -34,6 +34,7 @@ export function QuietHoursGroup(): ReactElement {
   const uses24HourClock = useStoreSelector(state => state.clock.uses24HourClock);
   // Empty `quietDays` means off, so turning the switch back on needs the previous days.
   const [daysToRestore, setDaysToRestore] = useState(ORDERED_WEEKDAYS);
+  const isOn = settings.quietDays.length > 0;
   const startText = formatLocalTime(settings.quietStart, uses24HourClock);
   const endText = formatLocalTime(settings.quietEnd, uses24HourClock);
 
@@ -47,17 +48,17 @@ export function QuietHoursGroup(): ReactElement {
   return (
     <View style={styles.group}>
       <FieldGroup label="Quiet hours">
-        <SwitchRow
-          icon={Moon}
-          label="Quiet hours"
-          isOn={settings.quietDays.length > 0}
-          onChange={setEnabled}
-        />
+        <SwitchRow icon={Moon} label="Quiet hours" isOn={isOn} onChange={setEnabled} />
         <SheetRow
           icon={Clock}
           label="From and until"
           value={`${startText} – ${endText}`}
-          renderSheet={closeSheet => <QuietHoursSheet onClose={closeSheet} />}
+          renderSheet={closeSheet => (
+            <QuietHoursSheet
+              quietDays={isOn ? settings.quietDays : daysToRestore}
+              onClose={closeSheet}
+            />
+          )}
         />
         <View style={styles.weekdays}>
           <WeekdayPicker

@@ -10,7 +10,13 @@ import { useServices } from '../../../hooks/useServices';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { selectSettings } from '../../../redux/selectors/accountSelectors';
 
-export function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactElement {
+interface QuietHoursSheetProps {
+  /** Saved with the times, so that saving also turns quiet hours on. */
+  quietDays: number[];
+  onClose: () => void;
+}
+
+export function QuietHoursSheet({ quietDays, onClose }: QuietHoursSheetProps): ReactElement {
   const { settingsEditor } = useServices();
   const settings = useStoreSelector(selectSettings);
   const [quietStart, setQuietStart] = useState(settings.quietStart);
@@ -19,7 +25,7 @@ export function QuietHoursSheet({ onClose }: { onClose: () => void }): ReactElem
   const isValid = settingsChangesSchema.safeParse({ quietStart, quietEnd }).success;
 
   async function saveTimes(): Promise<void> {
-    await settingsEditor.updateSettings({ quietStart, quietEnd });
+    await settingsEditor.updateSettings({ quietStart, quietEnd, quietDays });
     onClose();
   }
 

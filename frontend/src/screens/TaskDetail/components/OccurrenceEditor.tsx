@@ -57,6 +57,7 @@ export function OccurrenceEditor({ task, occurrences }: OccurrenceEditorProps): 
       {activeTask && activeTask !== task && (
         <ActiveOccurrenceBanner activeTask={activeTask} isProjected={isProjected} />
       )}
+      <OriginNote task={task} />
       <TaskFormFields
         form={editor.form}
         snoozeUntil={task.snoozeUntil}
@@ -67,7 +68,6 @@ export function OccurrenceEditor({ task, occurrences }: OccurrenceEditorProps): 
         task={isProjected && activeTask ? activeTask : task}
         occurrences={occurrences}
       />
-      <OriginNote task={task} />
       <UnsavedEditsGuard editor={editor} />
     </ScreenFrame>
   );

@@ -4,6 +4,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { InlineNote } from '../../../components/InlineNote/InlineNote';
+import { formatMemberName } from '../../../format/sharedText';
 import { useStoreSelector } from '../../../hooks/useStoreSelector';
 import { selectMemberName } from '../../../redux/selectors/sharedSelectors';
 
@@ -17,6 +18,9 @@ export function OriginNote({ task }: { task: Task }): ReactElement | null {
     return null;
   }
   return (
-    <InlineNote icon={Users} text={`${creatorName} asked, and hears if it's done or missed.`} />
+    <InlineNote
+      icon={Users}
+      text={`${formatMemberName(creatorName)} asked, and hears if it's done or missed.`}
+    />
   );
 }

@@ -8,8 +8,8 @@ import { useState, type ReactElement } from 'react';
 
 import { DateTimeSheet } from '../../../components/DateTimeSheet/DateTimeSheet';
 import { NoticeBanner } from '../../../components/NoticeBanner/NoticeBanner';
-import { formatDayAndTime, formatDuration } from '../../../format/dateTimeText';
-import { formatShortTime } from '../../../format/shortTimeText';
+import { formatDuration } from '../../../format/dateTimeText';
+import { formatShortTime, formatTimePhrase } from '../../../format/shortTimeText';
 import { useClock } from '../../../hooks/useClock';
 import { useServices } from '../../../hooks/useServices';
 import { useTaskActions } from '../../../hooks/useTaskActions';
@@ -48,7 +48,7 @@ export function StatusBanner({ task }: { task: Task }): ReactElement | null {
   const { reopenTask, snoozeTask } = useTaskActions();
   const { dueAt, completedAt, snoozeUntil } = task;
   if (completedAt !== null) {
-    const message = `Done: ${formatDayAndTime(completedAt, clock)}.`;
+    const message = `Done ${formatTimePhrase(completedAt, clock)}.`;
     return <NoticeBanner icon={CircleCheck} tone="success" message={message} />;
   }
   if (isSkipped(task)) {

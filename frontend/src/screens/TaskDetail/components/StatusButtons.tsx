@@ -2,7 +2,6 @@ import { isActiveTask, isListedAsMissed, type Task } from '@duebell/core';
 import Check from 'lucide-react-native/icons/check';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ButtonPair } from '../../../components/ButtonPair/ButtonPair';
 import { PillButton } from '../../../components/PillButton/PillButton';
@@ -10,6 +9,7 @@ import { SnoozeSheet } from '../../../components/SnoozeSheet/SnoozeSheet';
 import { useClock } from '../../../hooks/useClock';
 import { useTaskActions } from '../../../hooks/useTaskActions';
 import type { ClosingActions } from '../hooks/useClosingActions';
+import { isSkipped } from '../occurrences';
 
 interface StatusButtonsProps {
   task: Task;
@@ -22,14 +22,9 @@ export function StatusButtons({ task, actions }: StatusButtonsProps): ReactEleme
   const { reopenTask } = useTaskActions();
   const [isSnoozeOpen, setIsSnoozeOpen] = useState(false);
   const completeButton =
-    task.status === 'missed'
+    task.status === 'missed' && !isSkipped(task)
       ? { label: 'Complete late', onPress: actions.completeTask }
       : { label: 'Complete', icon: Check, onPress: actions.completeTask };
-
-  function openSnoozeSheet(): void {
-    Keyboard.dismiss();
-    setIsSnoozeOpen(true);
-  }
 
   if (task.status === 'done') {
     return (
@@ -55,7 +50,7 @@ export function StatusButtons({ task, actions }: StatusButtonsProps): ReactEleme
   return (
     <>
       <ButtonPair
-        secondary={{ label: 'Snooze', onPress: openSnoozeSheet }}
+        secondary={{ label: 'Snooze', onPress: () => setIsSnoozeOpen(true) }}
         primary={completeButton}
       />
       {isSnoozeOpen && <SnoozeSheet task={task} onClose={() => setIsSnoozeOpen(false)} />}

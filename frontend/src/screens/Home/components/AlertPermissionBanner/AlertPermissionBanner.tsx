@@ -7,6 +7,7 @@ import { showErrorToast } from '../../../../components/ToastHost/showToast';
 import { getPermissionActionLabel, PERMISSION_TEXTS } from '../../../../constants/permissionTexts';
 import { useServices } from '../../../../hooks/useServices';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
+import { useThemedStyles } from '../../../../hooks/useThemedStyles';
 import {
   isPermissionMissing,
   PERMISSION_NAMES,
@@ -14,6 +15,7 @@ import {
   type PermissionStatuses,
 } from '../../../../redux/slices/permissionsSlice';
 import { requestPermission } from '../../../../services/permissions/permissionRequests';
+import { buildStyles } from './AlertPermissionBanner.styles';
 
 /** Battery optimization does not delay alarm-clock triggers, and AlarmKit replaces critical alerts. */
 function degradesAlerts(name: PermissionName, statuses: PermissionStatuses): boolean {
@@ -22,15 +24,24 @@ function degradesAlerts(name: PermissionName, statuses: PermissionStatuses): boo
   return !isOptional && isPermissionMissing(statuses[name]);
 }
 
+interface AlertPermissionBannerProps {
+  /** Blocked notifications are shown in Home's footer, and any lesser warning scrolls with the list. */
+  position: 'footer' | 'list';
+}
+
 /** Names the most important missing permission until the user grants it. */
-export function AlertPermissionBanner(): ReactElement | null {
+export function AlertPermissionBanner({
+  position,
+}: AlertPermissionBannerProps): ReactElement | null {
+  const styles = useThemedStyles(buildStyles);
   const services = useServices();
   const statuses = useStoreSelector(state => state.permissions.statuses);
   const name = PERMISSION_NAMES.find(candidate => degradesAlerts(candidate, statuses));
-  if (name === undefined) {
+  const isBlocked = name === 'notifications';
+  const expectedPosition = isBlocked ? 'footer' : 'list';
+  if (name === undefined || position !== expectedPosition) {
     return null;
   }
-  const isBlocked = name === 'notifications';
   return (
     <NoticeBanner
       icon={isBlocked ? BellOff : TriangleAlert}
@@ -40,6 +51,7 @@ export function AlertPermissionBanner(): ReactElement | null {
         label: getPermissionActionLabel(statuses[name]),
         onPress: () => requestPermission(services, name).catch(showErrorToast),
       }}
+      style={isBlocked && styles.footerBanner}
     />
   );
 }

@@ -14,9 +14,6 @@ import { selectSettings } from '../../../../redux/selectors/accountSelectors';
 import { ProgressRing } from '../ProgressRing/ProgressRing';
 import { buildStyles } from './GreetingRow.styles';
 
-/** The header does not scroll, so larger text would leave too little room for the list. */
-const MAX_HEADER_FONT_SCALE = 1.3;
-
 function formatGreeting(displayName: string | null): string {
   const firstName = displayName?.split(/\s/)[0];
   return firstName ? `Hi, ${firstName}` : 'Hi there';
@@ -30,7 +27,7 @@ export function GreetingRow(): ReactElement {
   return (
     <View style={styles.row}>
       <View style={styles.texts}>
-        <AppText variant="detail" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} style={styles.date}>
+        <AppText variant="detail" style={styles.date}>
           {formatLocalDate(today, 'dddd D MMMM')}
         </AppText>
         <AppText
@@ -39,7 +36,7 @@ export function GreetingRow(): ReactElement {
           numberOfLines={1}
           adjustsFontSizeToFit
           minimumFontScale={0.6}
-          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+
           style={styles.greeting}
         >
           {formatGreeting(displayName)}

@@ -17,7 +17,7 @@ function Banners(): ReactElement {
   const styles = useThemedStyles(buildStyles);
   return (
     <View style={styles.banners}>
-      <AlertPermissionBanner />
+      <AlertPermissionBanner position="list" />
       <RejectedEditsBanner />
     </View>
   );

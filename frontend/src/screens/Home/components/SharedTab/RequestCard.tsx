@@ -33,6 +33,11 @@ export function RequestCard({ assignment }: { assignment: Assignment }): ReactEl
     showToast('Added to My Tasks');
   }
 
+  async function declineRequest(): Promise<void> {
+    await spaces.declineAssignment(assignment.id);
+    showToast('Request declined');
+  }
+
   function handleFailure(error: unknown): void {
     if (getErrorCode(error) === 'due_time_passed') {
       setIsChoosingTime(true);
@@ -60,8 +65,7 @@ export function RequestCard({ assignment }: { assignment: Assignment }): ReactEl
           accessibilityLabel: `Decline ${draft.title}`,
           isPending: decline.isPending,
           isDisabled: accept.isPending,
-          onPress: () =>
-            decline.runAction(() => spaces.declineAssignment(assignment.id).catch(handleFailure)),
+          onPress: () => decline.runAction(() => declineRequest().catch(handleFailure)),
         }}
         primary={{
           label: 'Accept',

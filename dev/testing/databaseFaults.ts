@@ -47,6 +47,16 @@ export function holdUserLock(databaseUrl: string, userId: string) {
   return holdLock(databaseUrl, 'SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
 }
 
+/** Resolves once at least `queryCount` queries in the database wait for a lock. */
+export function waitForBlockedQueries(databaseUrl: string, queryCount: number) {
+  const query =
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+  return vi.waitUntil(
+    async () => (await queryDatabase(databaseUrl, query)).length >= queryCount,
+    LOCK_WAIT_TIMEOUT_MS,
+  );
+}
+
 /** Terminates every connection to the database, and refuses new ones until `operation` settles. */
 export async function runDuringOutage<Result>(
   databaseUrl: string,

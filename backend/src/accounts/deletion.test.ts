@@ -11,7 +11,6 @@ import {
   addMember,
   createAcceptedAssignment,
   createMemberClient,
-  createPendingRequest,
   createSharedSpace,
   type MemberClient,
 } from '../../../dev/testing/spaceFixtures';
@@ -29,10 +28,6 @@ const { pool } = server.context;
 afterEach(() => {
   identityProvider.failsRevocation = false;
 });
-
-function deleteAccount(client: MemberClient) {
-  return client.delete('/account', client.credential);
-}
 
 async function completeAssignment(
   spaceId: string,
@@ -71,16 +66,11 @@ async function createUserWithData() {
   return { user, traces: [text, user.id, agent.agentToken.id, hashSubject('apple', text)] };
 }
 
-async function listTablesWithTraces(traces: string[]) {
-  const tableNames = await Promise.all(traces.map(trace => listTablesContaining(pool, trace)));
-  return [...new Set(tableNames.flat())];
-}
-
 describe('the search of every table', () => {
   it('finds the data of an existing user', async () => {
     const { traces } = await createUserWithData();
 
-    expect((await listTablesWithTraces(traces)).toSorted()).toEqual([
+    expect((await listTablesContaining(pool, ...traces)).toSorted()).toEqual([
       'public.agent_tokens',
       'public.assignments',
       'public.events',
@@ -101,36 +91,36 @@ describe('the search of every table', () => {
 
     await pool.query("SELECT graphile_worker.add_job('example', $1)", [{ text }]);
 
-    expect(await listTablesWithTraces([text])).toEqual(['graphile_worker._private_jobs']);
+    expect(await listTablesContaining(pool, text)).toEqual(['graphile_worker._private_jobs']);
   });
 
   it('finds no trace of a deleted user', async () => {
     const { user, traces } = await createUserWithData();
 
-    await deleteAccount(user);
+    await user.deleteAccount();
 
-    expect(await listTablesWithTraces(traces)).toEqual([]);
+    expect(await listTablesContaining(pool, ...traces)).toEqual([]);
   });
 
   it('finds only the pending revocation while the provider fails', async () => {
     const { user, traces } = await createUserWithData();
     identityProvider.failsRevocation = true;
 
-    await deleteAccount(user);
+    await user.deleteAccount();
 
-    expect(await listTablesWithTraces(traces)).toEqual(['public.pending_revocations']);
+    expect(await listTablesContaining(pool, ...traces)).toEqual(['public.pending_revocations']);
   });
 
   it('finds no trace after the retry succeeds', async () => {
     const { user, traces } = await createUserWithData();
     identityProvider.failsRevocation = true;
-    await deleteAccount(user);
+    await user.deleteAccount();
     identityProvider.failsRevocation = false;
 
     server.clock.advanceBy(5 * MINUTE_MS);
     await retryRevocations(server.context);
 
-    expect(await listTablesWithTraces(traces)).toEqual([]);
+    expect(await listTablesContaining(pool, ...traces)).toEqual([]);
   });
 });
 
@@ -153,7 +143,7 @@ describe('DELETE /account', () => {
     const { space, assigner: owner, assignee: oldestMember } = await createSharedSpace(server);
     const newestMember = await addMember(server, space);
 
-    await deleteAccount(owner);
+    await owner.deleteAccount();
 
     expect(await newestMember.listSpaces()).toMatchObject([
       { ownerId: oldestMember.id, memberIds: [oldestMember.id, newestMember.id] },
@@ -164,36 +154,9 @@ describe('DELETE /account', () => {
     const { assigner, assignee } = await createAcceptedAssignment(server);
     const { cursor } = await assignee.syncMutations();
 
-    await deleteAccount(assigner);
+    await assigner.deleteAccount();
 
     const { tasks } = await assignee.syncMutations([], { cursor });
     expect(tasks).toMatchObject([{ status: 'open', creatorId: assignee.id, spaceId: null }]);
-  });
-
-  it('succeeds once for two concurrent requests', async () => {
-    const client = await createMemberClient(server);
-
-    const responses = await Promise.all([deleteAccount(client), deleteAccount(client)]);
-
-    expect(responses.map(response => response.statusCode).toSorted()).toEqual([204, 401]);
-  });
-
-  it('deletes both parties of an assignment concurrently', async () => {
-    const { assigner, assignee, space } = await createAcceptedAssignment(server);
-
-    await Promise.all([deleteAccount(assigner), deleteAccount(assignee)]);
-
-    expect(await listTablesWithTraces([assigner.id, assignee.id, space.id])).toEqual([]);
-  });
-
-  it('leaves no trace when a request is accepted concurrently', async () => {
-    const { assigner, assignee, assignment } = await createPendingRequest(server);
-
-    await Promise.all([
-      deleteAccount(assigner),
-      assignee.post(`/assignments/${assignment.id}/accept`),
-    ]);
-
-    expect(await listTablesWithTraces([assigner.id])).toEqual([]);
   });
 });

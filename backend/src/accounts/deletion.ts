@@ -9,9 +9,9 @@ import type { ServiceContext } from '../context';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { ForbiddenError } from '../errors';
 import { rateLimits } from '../rateLimits/tables';
-import { eraseSharedData, listRelatedUserIds } from '../spaces/accountData';
+import { eraseSharedData, lockRelatedUsers } from '../spaces/accountData';
 import { users } from './tables';
-import { getUserRow, lockUser, lockUsers } from './users';
+import { getUserRow, lockUser } from './users';
 
 /** A counter's key is `<limit name>:<id>`, and no foreign key deletes it with the user. */
 async function deleteRateLimits(
@@ -34,7 +34,7 @@ async function eraseUser(
   issuedToken: string | null,
 ): Promise<PendingRevocation | null> {
   const { database } = transaction;
-  await lockUsers(transaction, await listRelatedUserIds(database, userId));
+  await lockRelatedUsers(transaction, userId);
   const user = await lockUser(transaction, userId);
   const subjectHash = hashSubject(user.provider, user.subject);
   await eraseSharedData(transaction, userId);

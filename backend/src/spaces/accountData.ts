@@ -1,6 +1,6 @@
 /** The part of an account's export and deletion that concerns shared spaces. */
 import type { Assignment, Space, SpaceEvent } from '@duebell/core';
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { lockUsers } from '../accounts/users';
 import { ASSIGNMENT_COLUMNS, hasParty } from '../assignments/queries';
@@ -42,10 +42,23 @@ async function listAssigneeIds(database: Database, userId: string): Promise<stri
   return rows.map(row => row.ownerId);
 }
 
-/** Returns the users to lock before `eraseSharedData`, `userId` included. */
-export async function listRelatedUserIds(database: Database, userId: string): Promise<string[]> {
+async function listRelatedUserIds(database: Database, userId: string): Promise<string[]> {
   const memberIds = (await listSpaces(database, userId)).flatMap(space => space.memberIds);
   return [...new Set([userId, ...memberIds, ...(await listAssigneeIds(database, userId))])];
+}
+
+/** Locks `userId` and every user whom `eraseSharedData` affects. Call it first in a transaction. */
+export async function lockRelatedUsers(transaction: Transaction, userId: string): Promise<void> {
+  const { database } = transaction;
+  const lockedIds = await listRelatedUserIds(database, userId);
+  await database.execute(sql`SAVEPOINT before_user_locks`);
+  await lockUsers(transaction, lockedIds);
+  const relatedIds = await listRelatedUserIds(database, userId);
+  if (!relatedIds.every(id => lockedIds.includes(id))) {
+    // A user became related during the wait. The rollback releases the locks, to keep the id order.
+    await database.execute(sql`ROLLBACK TO SAVEPOINT before_user_locks`);
+    await lockRelatedUsers(transaction, userId);
+  }
 }
 
 /**
@@ -54,8 +67,6 @@ export async function listRelatedUserIds(database: Database, userId: string): Pr
  */
 export async function eraseSharedData(transaction: Transaction, userId: string): Promise<void> {
   const { database } = transaction;
-  // This adds only a user who became related while the caller waited for its locks.
-  await lockUsers(transaction, await listRelatedUserIds(database, userId));
   for (const space of await listSpaces(database, userId)) {
     await lockSpace(transaction, space.id);
     await deleteMembership(transaction, space.id, userId);

@@ -1,5 +1,5 @@
 import { userSchema, type User } from '@duebell/core';
-import { eq, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 
 import { memoizeByConnection, type Database } from '../database/connection';
 import type { Transaction } from '../database/transaction';
@@ -10,10 +10,9 @@ const prepareUserLock = memoizeByConnection((database: Database) =>
   database
     .select()
     .from(users)
-    .where(sql`${users.id} = ANY(${sql.placeholder('userIds')})`)
-    .orderBy(users.id)
+    .where(eq(users.id, sql.placeholder('userId')))
     .for('no key update')
-    .prepare('lock_users'),
+    .prepare('lock_user'),
 );
 
 function requireUser(user: UserRow | undefined): UserRow {
@@ -37,11 +36,16 @@ export async function getUserRow(database: Database, userId: string): Promise<Us
  * Call it once, first in a transaction: the id order prevents deadlocks.
  */
 export function lockUsers({ database }: Transaction, userIds: string[]): Promise<UserRow[]> {
-  return prepareUserLock(database).execute({ userIds });
+  return database
+    .select()
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(users.id)
+    .for('no key update');
 }
 
 /** Locks the authenticated user. */
-export async function lockUser(transaction: Transaction, userId: string): Promise<UserRow> {
-  const [user] = await lockUsers(transaction, [userId]);
+export async function lockUser({ database }: Transaction, userId: string): Promise<UserRow> {
+  const [user] = await prepareUserLock(database).execute({ userId });
   return requireUser(user);
 }

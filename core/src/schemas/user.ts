@@ -47,6 +47,8 @@ export const userSchema = settingsSchema.extend({
   email: z.string().nullable(),
   // The server can know a zone that an older phone does not.
   timezone: z.string(),
+  /** The time of the last write to each setting. */
+  fieldUpdatedAt: z.partialRecord(settingsSchema.keyof(), storedTimestampSchema).default({}),
   createdAt: storedTimestampSchema,
 });
 export type User = z.infer<typeof userSchema>;

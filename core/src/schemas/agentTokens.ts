@@ -13,7 +13,7 @@ export type AgentScope = z.infer<typeof agentScopeSchema>;
 
 export const agentTokenRequestSchema = z.strictObject({
   label: createLineSchema(MAX_AGENT_TOKEN_LABEL_LENGTH),
-  scopes: z.array(agentScopeSchema).min(1),
+  scopes: z.array(agentScopeSchema).min(1).max(AGENT_SCOPES.length),
 });
 export type AgentTokenRequest = z.infer<typeof agentTokenRequestSchema>;
 

@@ -39,6 +39,19 @@ describe('POST /sync', () => {
     expect(tasks).toMatchObject([{ title: 'Second' }]);
   });
 
+  it('continues a page of changes at its cursor', async () => {
+    const client = await createUserClient(server);
+    for (const mutationCount of [200, 200, 200, 1]) {
+      await client.syncMutations(buildCreateMutations(mutationCount));
+    }
+
+    const firstPage = await client.syncMutations();
+    const secondPage = await client.syncMutations([], { cursor: firstPage.cursor });
+
+    expect([firstPage.tasks.length, firstPage.hasMore]).toEqual([600, true]);
+    expect([secondPage.tasks.length, secondPage.hasMore]).toEqual([1, false]);
+  });
+
   it('reports the successor that a reopen removed', async () => {
     const { client, task } = await createClientWithTask({ rrule: 'FREQ=DAILY' });
     const { tasks, cursor } = await client.syncMutations([buildMutation('complete', task)]);

@@ -5,20 +5,30 @@ import {
   type SyncResponse,
   type TaskMutation,
 } from '@duebell/core';
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { updateSettings } from '../accounts/settings';
 import { users, type UserRow } from '../accounts/tables';
 import { lockUser, toUser } from '../accounts/users';
 import type { Session } from '../auth/sessions';
 import type { ServiceContext } from '../context';
+import { memoizeByConnection, type Database } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { ConflictError } from '../errors';
 import { readPushPage } from '../push/outbox';
 import { mutateTasks } from '../tasks/service';
 import { readChangePage } from './changes';
-import { mutationResults } from './tables';
+import { listMutationResults, storeMutationResults } from './mutationResults';
+
+const prepareLastSyncUpdate = memoizeByConnection((database: Database) =>
+  database
+    .update(users)
+    .set({ lastSyncedAt: sql`${sql.placeholder('now')}` })
+    .where(eq(users.id, sql.placeholder('userId')))
+    .returning()
+    .prepare('update_last_sync'),
+);
 
 /** Applies the mutations that are new, and returns the stored result for each replayed one. */
 async function applyMutationsOnce(
@@ -29,14 +39,8 @@ async function applyMutationsOnce(
   if (mutations.length === 0) {
     return [];
   }
-  const { database, now } = transaction;
   const mutationIds = mutations.map(mutation => mutation.id);
-  const storedResults = await database
-    .select({ mutationId: mutationResults.mutationId, rejection: mutationResults.rejection })
-    .from(mutationResults)
-    .where(
-      and(eq(mutationResults.userId, user.id), inArray(mutationResults.mutationId, mutationIds)),
-    );
+  const storedResults = await listMutationResults(transaction.database, user.id, mutationIds);
   const replayedIds = new Set(storedResults.map(result => result.mutationId));
   const newMutations = mutations.filter(mutation => !replayedIds.has(mutation.id));
   if (newMutations.length === 0) {
@@ -45,19 +49,13 @@ async function applyMutationsOnce(
 
   const origin = createOwnOrigin(user.id, 'app');
   const { results } = await mutateTasks(transaction, user, newMutations, origin);
-  await database
-    .insert(mutationResults)
-    .values(results.map(result => ({ ...result, userId: user.id, createdAt: now.toISOString() })))
-    .onConflictDoNothing();
+  await storeMutationResults(transaction, user.id, results);
   return [...storedResults, ...results];
 }
 
 function recordSync({ database, now }: Transaction, userId: string): Promise<UserRow> {
-  return database
-    .update(users)
-    .set({ lastSyncedAt: now.toISOString() })
-    .where(eq(users.id, userId))
-    .returning()
+  return prepareLastSyncUpdate(database)
+    .execute({ userId, now: now.toISOString() })
     .then(getOnlyRow);
 }
 

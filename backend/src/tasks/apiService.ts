@@ -8,23 +8,20 @@ import {
   type TaskPage,
   type TaskResponse,
 } from '@duebell/core';
-import { and, eq, sql } from 'drizzle-orm';
 
 import type { UserRow } from '../accounts/tables';
 import { lockUser } from '../accounts/users';
 import type { Agent } from '../agentTokens/authentication';
 import type { ServiceContext } from '../context';
-import { memoizeByConnection, type Database } from '../database/connection';
 import { getOnlyRow } from '../database/rows';
 import { runTransaction, type Transaction } from '../database/transaction';
 import { ConflictError, NotFoundError } from '../errors';
 import { findDueTimeWarning, resolveDraft } from './drafts';
 import { selectTaskPage } from './pageQuery';
-import { listOccurrencesFrom, TASK_COLUMNS } from './queries';
+import { findTask, listOccurrencesFrom } from './queries';
 import type { CreateTaskRequest, TaskQuery } from './requestSchemas';
 import { toTaskResponse, type CompletedTask, type CreatedTask } from './responses';
 import { mutateLoadedTasks } from './service';
-import { tasks } from './tables';
 
 /** The session or agent token that makes a request. */
 export interface TaskCaller {
@@ -36,21 +33,6 @@ export interface TaskCaller {
 
 export function toAgentCaller({ userId, scopes }: Agent): TaskCaller {
   return { userId, createdVia: 'agent', canRead: scopes.includes('read') };
-}
-
-const prepareTaskLookup = memoizeByConnection((database: Database) =>
-  database
-    .select(TASK_COLUMNS)
-    .from(tasks)
-    .where(
-      and(eq(tasks.ownerId, sql.placeholder('ownerId')), eq(tasks.id, sql.placeholder('taskId'))),
-    )
-    .prepare('find_task'),
-);
-
-async function findTask(database: Database, ownerId: string, taskId: string): Promise<Task | null> {
-  const [task] = await prepareTaskLookup(database).execute({ ownerId, taskId });
-  return task ?? null;
 }
 
 function requireUndeletedTask(task: Task | null, taskId: string): Task {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { memoizeByConnection, type Database } from '../database/connection';
 import { InvalidRequestError } from '../errors';
-import { TASK_COLUMNS } from './queries';
+import { IS_OWNED_TASK, TASK_COLUMNS } from './queries';
 import type { TaskQuery } from './requestSchemas';
 import { DUE_SORT_KEY, IS_ACTIVE_TASK, tasks } from './tables';
 
@@ -81,11 +81,7 @@ function preparePageSelection(database: Database, query: TaskQuery): PageStateme
       .select(TASK_COLUMNS)
       .from(tasks)
       .where(
-        and(
-          eq(tasks.ownerId, sql.placeholder('ownerId')),
-          isNull(tasks.deletedAt),
-          ...filters.map(filter => filter.condition),
-        ),
+        and(IS_OWNED_TASK, isNull(tasks.deletedAt), ...filters.map(filter => filter.condition)),
       )
       .orderBy(applyOrder(DUE_SORT_KEY), applyOrder(tasks.id))
       .limit(sql.placeholder('rowCount'))

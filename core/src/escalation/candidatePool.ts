@@ -1,6 +1,6 @@
 import { MIN_OCCURRENCE_DURATION_MS } from '../tasks';
 import { DAY_MS } from '../time';
-import { listLeadingCandidates, sortByFireTime, type Candidate } from './candidates';
+import { isDueOrAlarm, listLeadingCandidates, sortByFireTime, type Candidate } from './candidates';
 import type { Occurrence } from './occurrences';
 
 /** What a plan selects from. An occurrence that is due by `horizonMs` is imminent. */
@@ -8,8 +8,10 @@ export interface CandidatePool {
   nowMs: number;
   horizonMs: number;
   openOccurrences: Occurrence[];
-  /** The leading alerts of the imminent occurrences, soonest first. */
+  /** The leading alerts of the imminent occurrences, unsorted. */
   imminentCandidates: Candidate[];
+  /** The due alerts and alarms among them, soonest first. */
+  imminentDueCandidates: Candidate[];
 }
 
 function listImminentOccurrences(occurrence: Occurrence, horizonMs: number): Occurrence[] {
@@ -25,10 +27,11 @@ function listImminentOccurrences(occurrence: Occurrence, horizonMs: number): Occ
 
 export function createCandidatePool(openOccurrences: Occurrence[], nowMs: number): CandidatePool {
   const horizonMs = nowMs + DAY_MS;
-  const candidates = openOccurrences
+  const imminentCandidates = openOccurrences
     .flatMap(occurrence => listImminentOccurrences(occurrence, horizonMs))
     .flatMap(occurrence => listLeadingCandidates(occurrence, nowMs));
-  return { nowMs, horizonMs, openOccurrences, imminentCandidates: sortByFireTime(candidates) };
+  const imminentDueCandidates = sortByFireTime(imminentCandidates.filter(isDueOrAlarm));
+  return { nowMs, horizonMs, openOccurrences, imminentCandidates, imminentDueCandidates };
 }
 
 /** Returns the first occurrence of each series that is not imminent. */

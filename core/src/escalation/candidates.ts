@@ -29,6 +29,10 @@ export function findNextCandidate({ occurrence, alert }: Candidate): Candidate |
   return findCandidateAfter(occurrence, alert.fireMs);
 }
 
+export function isDueOrAlarm({ alert }: Candidate): boolean {
+  return alert.kind === 'due' || alert.kind === 'alarm';
+}
+
 export function isNudgeOrAlarm({ alert }: Candidate): boolean {
   return alert.kind === 'nudge' || alert.kind === 'alarm';
 }

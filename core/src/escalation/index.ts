@@ -7,5 +7,5 @@ export {
 } from './occurrenceAlerts';
 export type { TimezoneChange } from './occurrences';
 export * from './planAlerts';
-export { getDeferredTime, type EscalationContext, type QuietHoursSettings } from './quietHours';
+export { getDeferredTime, type EscalationContext } from './quietHours';
 export type { EscalationFields } from './timeline';

@@ -3,6 +3,7 @@ import { createCandidatePool, listLaterOccurrences, type CandidatePool } from '.
 import {
   findNextCandidate,
   findNextLeadingCandidate,
+  isDueOrAlarm,
   isNudgeOrAlarm,
   iterateRoundRobin,
   iterateSoonestFirst,
@@ -35,10 +36,6 @@ export interface PlanOptions extends PlanContext {
   maxAlertCount: number;
 }
 
-function isDueOrAlarm({ alert }: Candidate): boolean {
-  return alert.kind === 'due' || alert.kind === 'alarm';
-}
-
 function getAlertId({ occurrence, alert }: Candidate): string {
   return `${occurrence.getTaskId()}/${alert.kind}/${alert.fireMs}`;
 }
@@ -65,8 +62,8 @@ function* iterateLaterDueAlerts(pool: CandidatePool, maxCount: number): Generato
 /** Yields every alert, the most important first. The last group repeats some earlier alerts. */
 function* iterateByPriority(pool: CandidatePool, maxAlertCount: number): Generator<Candidate> {
   const { nowMs, imminentCandidates } = pool;
-  yield* imminentCandidates.filter(isDueOrAlarm);
-  yield* imminentCandidates.filter(candidate => !isDueOrAlarm(candidate));
+  yield* pool.imminentDueCandidates;
+  yield* sortByFireTime(imminentCandidates.filter(candidate => !isDueOrAlarm(candidate)));
   yield* iterateLaterDueAlerts(pool, Math.floor(maxAlertCount * LATER_DUE_ALERT_SHARE));
   yield* iterateRoundRobin(imminentCandidates.filter(isNudgeOrAlarm));
   yield* iterateSoonestFirst(listLaterOccurrences(pool), nowMs, findNextCandidate);
@@ -94,7 +91,7 @@ function findFirstOmittedDueAlert(
     return candidate.alert.announcesDue && !selectedIds.has(getAlertId(candidate));
   }
 
-  const imminent = pool.imminentCandidates.find(isOmitted);
+  const imminent = pool.imminentDueCandidates.find(isOmitted);
   if (imminent && imminent.alert.fireMs <= pool.horizonMs) {
     return imminent;
   }

@@ -1,7 +1,7 @@
 import type { Level, Settings } from '../schemas';
 import { DAY_MS, toInstantMs, toTimestamp, toWallClockMs } from '../time';
 
-export type QuietHoursSettings = Pick<
+type QuietHoursSettings = Pick<
   Settings,
   'quietStart' | 'quietEnd' | 'quietDays' | 'breakthroughInQuiet'
 >;

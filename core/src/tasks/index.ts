@@ -10,7 +10,6 @@ export {
 export * from './applyTaskMutation';
 export * from './applyTaskMutations';
 export * from './lastWriteWins';
-export { MutationRejectedError, type RejectionCode } from './occurrenceChain';
 export * from './retention';
 export { createOwnOrigin, type TaskOrigin } from './seriesMutations';
 export { getEditedSchedule } from './updateMutation';

@@ -8,7 +8,7 @@ export type OccurrenceChain = readonly [Task, ...Task[]];
 
 type WriteKey = keyof Task['fieldUpdatedAt'];
 
-export type RejectionCode =
+type RejectionCode =
   | 'task_not_found'
   | 'task_deleted'
   | 'occurrence_removed'

@@ -12,7 +12,7 @@ export const alertReferenceSchema = z.object({
   dueAtMs: z.number(),
   fireAtMs: z.number(),
 });
-export type AlertReference = z.infer<typeof alertReferenceSchema>;
+type AlertReference = z.infer<typeof alertReferenceSchema>;
 
 export type AlertTarget = Pick<AlertReference, 'taskId' | 'seriesId'>;
 

@@ -9,6 +9,7 @@ import {
   createTaskDueAt,
   describeDeliveries,
   openApp,
+  startOfflineDevice,
 } from '../../../../dev/testing/deviceAlerts';
 import { setUpDeviceServer } from '../../../../dev/testing/setUpDeviceServer';
 import { startSignedInDevice } from '../../../../dev/testing/TestDevice';
@@ -105,6 +106,22 @@ describe('alerts on Android only', () => {
       expect(describeDeliveries(device)).toEqual(expected);
     },
   );
+
+  it('fire once when their time passes while they are scheduled again', async () => {
+    const device = await startOfflineDevice(server);
+    const { notifications, clock } = device.platform;
+    await createTaskDueAt(device, '10:16');
+    const triggers = await notifications.getTriggerNotifications();
+    vi.spyOn(notifications, 'getTriggerNotifications').mockImplementationOnce(async () => {
+      clock.advanceBy(MINUTE_MS);
+      return triggers;
+    });
+
+    await device.services.alerts.rescheduleAll();
+    await advanceDeviceTo(device, '10:20');
+
+    expect(describeDeliveries(device)).toEqual(['10:16 Due now']);
+  });
 
   it('start no replan when a trigger is created', async () => {
     const device = await startSignedInDevice(server);

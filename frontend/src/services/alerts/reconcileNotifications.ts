@@ -1,6 +1,7 @@
 import type { PlannedAlert } from '@duebell/core';
 import type { Notification } from '@notifee/react-native';
 
+import type { PlatformServices } from '../../platform/platformServices';
 import type { ServiceContext } from '../serviceContext';
 import {
   buildAlertNotification,
@@ -22,6 +23,18 @@ function listIds(notifications: Notification[]): string[] {
   return notifications.flatMap(({ id }) => id ?? []);
 }
 
+/** True if `alert`, which the snapshot lists as pending, has fired since. */
+async function hasFiredDuringReplan(
+  { clock, notifications }: PlatformServices,
+  alert: PlannedAlert,
+): Promise<boolean> {
+  if (Date.parse(alert.fireAt) > clock.getNow().getTime()) {
+    return false;
+  }
+  const triggers = await notifications.getTriggerNotifications();
+  return !triggers.some(({ notification }) => notification.id === alert.id);
+}
+
 /** Cancels first, so that the pending count stays within the limit, then schedules soonest first. */
 export async function reconcilePendingNotifications(
   { platform, reportError }: ServiceContext,
@@ -40,13 +53,19 @@ export async function reconcilePendingNotifications(
   );
   for (const alert of alerts) {
     const notification = buildAlertNotification(alert, snapshot);
-    if (rewritesAll || fingerprintById.get(alert.id) !== notification.data?.fingerprint) {
-      const trigger = buildAlertTrigger(alert, permissions, platform.clock.getNow());
-      // One refused notification must not prevent the later ones.
-      await platform.notifications
-        .createTriggerNotification(notification, trigger)
-        .catch(reportError);
+    const isUpToDate =
+      !rewritesAll && fingerprintById.get(alert.id) === notification.data?.fingerprint;
+    if (
+      isUpToDate ||
+      (fingerprintById.has(alert.id) && (await hasFiredDuringReplan(platform, alert)))
+    ) {
+      continue;
     }
+    const trigger = buildAlertTrigger(alert, permissions, platform.clock.getNow());
+    // One refused notification must not prevent the later ones.
+    await platform.notifications
+      .createTriggerNotification(notification, trigger)
+      .catch(reportError);
   }
 }
 

@@ -1,4 +1,4 @@
-import { settingsChangesSchema, type SettingsChanges } from '@duebell/core';
+import { getLatestTimestamp, settingsChangesSchema, type SettingsChanges } from '@duebell/core';
 
 import { selectUserId } from '../../redux/selectors/accountSelectors';
 import { pendingSettingsChanged } from '../../redux/slices/accountSlice';
@@ -24,8 +24,12 @@ export function createSettingsEditor({
   const { clock, storage } = platform;
 
   async function queueChanges(changes: SettingsChanges): Promise<void> {
-    const { pendingSettings } = store.getState().account;
-    const updatedAt = clock.getNow().toISOString();
+    const { user, pendingSettings } = store.getState().account;
+    // A change must beat the values that it was based on, even if the device's clock is behind.
+    const updatedAt = Object.values({ ...user?.fieldUpdatedAt }).reduce(
+      getLatestTimestamp,
+      clock.getNow().toISOString(),
+    );
     const update = {
       changes: settingsChangesSchema.parse({ ...pendingSettings?.changes, ...changes }),
       fieldUpdatedAt: {

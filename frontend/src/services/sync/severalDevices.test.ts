@@ -118,6 +118,18 @@ describe('sync between devices', () => {
 
     expect(selectSettings(phone.getState())).toMatchObject({ theme: 'dark', defaultNudgeMin: 30 });
   });
+
+  it('keeps a settings change from a device whose clock is behind', async () => {
+    const { phone, tablet, syncBoth } = await startDevicePair();
+    await phone.services.settingsEditor.updateSettings({ theme: 'dark' });
+    await syncBoth();
+    tablet.platform.clock.advanceBy(-MINUTE_MS);
+    await tablet.services.settingsEditor.updateSettings({ theme: 'light' });
+
+    await syncBoth();
+
+    expect(selectSettings(phone.getState()).theme).toBe('light');
+  });
 });
 
 describe('a timezone change', () => {

@@ -20,7 +20,7 @@ import type { ServiceContext } from '../serviceContext';
 import { appendMutation } from '../storage/writeLocalData';
 
 /** Identifies an occurrence, which may be a projected one. */
-export type TaskReference = Pick<Task, 'id' | 'seriesId'>;
+type TaskReference = Pick<Task, 'id' | 'seriesId'>;
 
 type MutationPayload =
   | { type: 'create'; draft: TaskDraft }

@@ -29,6 +29,8 @@ function buildBundle(platform, bundlePath) {
     'bundle',
     `--platform=${platform}`,
     '--dev=false',
+    // Metro's cache key does not include babel.config.js.
+    '--reset-cache',
     '--entry-file=index.js',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,

@@ -24,12 +24,6 @@ export async function renderApp(device: TestDevice) {
   await flushAnimationFrame();
 }
 
-export async function renderSignedInApp(options: SignedInDeviceOptions = {}) {
-  const device = await startDevice(options);
-  await renderApp(device);
-  return device;
-}
-
 /** Presses the control, then flushes the work that does not wait for the network. */
 export async function pressControl(role: string, name: string | RegExp) {
   const control = await screen.findByRole(role, { name, disabled: false });

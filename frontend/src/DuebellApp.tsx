@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { CrashBoundary } from './components/CrashFallback/CrashBoundary';
 import { ToastHost } from './components/ToastHost/ToastHost';
 import { RootProviders } from './context/RootProviders';
 import { useAlertStartUp } from './hooks/useAlertStartUp';
@@ -11,7 +12,10 @@ export function DuebellApp({ services }: { services: AppServices }): ReactElemen
   useAlertStartUp(services);
   return (
     <RootProviders services={services}>
-      <SessionNavigation />
+      {/* The screens have their own boundary, so that an alarm still rings after one fails. */}
+      <CrashBoundary>
+        <SessionNavigation />
+      </CrashBoundary>
       <ToastHost />
       <AlarmOverlay />
     </RootProviders>

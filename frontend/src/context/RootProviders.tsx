@@ -1,10 +1,9 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 
-import { CrashFallback } from '../components/CrashFallback/CrashFallback';
+import { CrashBoundary } from '../components/CrashFallback/CrashBoundary';
 import type { AppServices } from '../services/appServices';
 import { PaletteProvider } from './PaletteContext';
 import { ServicesContext } from './ServicesContext';
@@ -19,9 +18,7 @@ export function RootProviders({
         <ServicesContext value={services}>
           <StoreProvider store={services.store}>
             <PaletteProvider>
-              <ErrorBoundary FallbackComponent={CrashFallback} onError={services.reportError}>
-                {children}
-              </ErrorBoundary>
+              <CrashBoundary>{children}</CrashBoundary>
             </PaletteProvider>
           </StoreProvider>
         </ServicesContext>

@@ -8,8 +8,8 @@ import {
 } from '@duebell/core';
 
 import type { ClockReading } from '../redux/slices/clockSlice';
-import { formatDuration, formatLocalDate, getDayOffset } from './dateTimeText';
-import { formatShortTime } from './shortTimeText';
+import { formatDuration, formatLocalDate } from './dateTimeText';
+import { formatShortDayAndTime } from './shortTimeText';
 
 export const UNNAMED_MEMBER_TEXT = 'Someone';
 const MAX_NAME_LENGTH = 24;
@@ -66,11 +66,7 @@ export function formatInviteCode(inviteCode: string): string {
 
 /** Returns "today 17:00", "Fri 09:00" or "no due time". */
 export function formatDueText(dueAt: string | null, clock: ClockReading): string {
-  if (dueAt === null) {
-    return 'no due time';
-  }
-  const timeText = formatShortTime(dueAt, clock);
-  return getDayOffset(dueAt, clock) === 0 ? `today ${timeText}` : timeText;
+  return dueAt === null ? 'no due time' : formatShortDayAndTime(dueAt, clock);
 }
 
 /** Returns who did what, as `userId` reads it: "Alex finished “Bins”". */

@@ -34,3 +34,9 @@ export function formatTimePhrase(timestamp: string, clock: ClockReading): string
   const text = formatShortTime(timestamp, clock);
   return getDayOffset(timestamp, clock) === 0 ? `at ${text}` : text;
 }
+
+/** "today 17:00" or "Fri 09:00", for a context that does not imply today. */
+export function formatShortDayAndTime(timestamp: string, clock: ClockReading): string {
+  const text = formatShortTime(timestamp, clock);
+  return getDayOffset(timestamp, clock) === 0 ? `today ${text}` : text;
+}

@@ -1,6 +1,8 @@
 import { useEffect, type PropsWithChildren, type ReactElement } from 'react';
 import { Modal } from 'react-native';
 
+import { MAX_FONT_SCALE } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { useStoreSelector } from '../../hooks/useStoreSelector';
 
 interface AppModalProps extends PropsWithChildren {
@@ -25,7 +27,8 @@ export function AppModal({ onClose, children }: AppModalProps): ReactElement {
       animationType="fade"
       onRequestClose={onClose}
     >
-      {children}
+      {/* A modal that a `CompactView` renders must not inherit its limit. */}
+      <MaxFontScaleContext value={MAX_FONT_SCALE}>{children}</MaxFontScaleContext>
     </Modal>
   );
 }

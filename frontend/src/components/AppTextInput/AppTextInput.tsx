@@ -1,7 +1,8 @@
-import type { ReactElement, Ref } from 'react';
+import { useContext, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { MAX_FONT_SCALE, TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { TEXT_VARIANTS, type TextVariant } from '../../constants/typography';
+import { MaxFontScaleContext } from '../../context/MaxFontScaleContext';
 import { usePalette } from '../../hooks/usePalette';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { buildStyles } from './AppTextInput.styles';
@@ -18,12 +19,13 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = useContext(MaxFontScaleContext);
   const styles = useThemedStyles(buildStyles);
   // `lineHeight` is omitted because it misaligns single-line text on iOS.
   const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
   return (
     <TextInput
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={palette.mutedText}
       cursorColor={palette.accent}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}

@@ -179,6 +179,29 @@ describe('AlarmScreen', () => {
   });
 });
 
+describe('after a render error in a screen', () => {
+  // React logs the error that the boundary catches.
+  let errorLogSpy: jest.SpyInstance;
+  beforeEach(() => {
+    errorLogSpy = jest.spyOn(console, 'error').mockImplementation();
+  });
+  afterEach(() => errorLogSpy.mockRestore());
+
+  it('the alarm is still shown', async () => {
+    const device = await renderOfflineDevice();
+    await addReminder('take tablets in 5 min !!');
+    // Without a picker, the quiet-hours sheet throws while it renders.
+    Object.assign(device.services.platform, { dateTimePicker: undefined });
+    await pressButton('Settings');
+    await pressButton(/^From and until/);
+    await screen.findByText(/^Something went wrong/);
+
+    await advanceAppTo(device, '10:30');
+
+    expect(getAlarmScreen()).toHaveTextContent(/take tablets/);
+  });
+});
+
 describe('LockScreenAlarmApp', () => {
   it('completes the task without unlocking', async () => {
     const device = await startAppWhileRinging();

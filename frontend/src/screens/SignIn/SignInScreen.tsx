@@ -69,7 +69,9 @@ export function SignInScreen(): ReactElement {
   return (
     <SparseScreen footer={footer}>
       <SessionNotice />
-      <AppLogo />
+      <View style={styles.logo}>
+        <AppLogo />
+      </View>
       <AppText role="heading" variant="display" style={styles.title}>
         Duebell
       </AppText>

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 
 import { NoticeBanner } from '../../../components/NoticeBanner/NoticeBanner';
-import { formatShortTime } from '../../../format/shortTimeText';
+import { formatDueText } from '../../../format/sharedText';
 import { useClock } from '../../../hooks/useClock';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
 
@@ -20,7 +20,7 @@ export function ActiveOccurrenceBanner({
 }: ActiveOccurrenceBannerProps): ReactElement {
   const clock = useClock();
   const navigation = useStackNavigation();
-  const dueText = dueAt === null ? 'no due time' : formatShortTime(dueAt, clock);
+  const dueText = formatDueText(dueAt, clock);
   return (
     <NoticeBanner
       icon={Repeat}

@@ -11,7 +11,8 @@ import { FieldGroup } from '../../../components/FieldGroup/FieldGroup';
 import { FieldRow } from '../../../components/FieldRow/FieldRow';
 import { PillButton } from '../../../components/PillButton/PillButton';
 import type { Palette } from '../../../constants/palette';
-import { formatDay, formatDayAndTime, formatTime } from '../../../format/dateTimeText';
+import { formatDay, formatTime } from '../../../format/dateTimeText';
+import { formatShortDayAndTime } from '../../../format/shortTimeText';
 import { useClock } from '../../../hooks/useClock';
 import { usePalette } from '../../../hooks/usePalette';
 import { useStackNavigation } from '../../../hooks/useStackNavigation';
@@ -32,7 +33,7 @@ function describeEntry(
     const value =
       formatDay(completedAt, clock) === label
         ? `Done at ${formatTime(completedAt, clock)}`
-        : `Done: ${formatDayAndTime(completedAt, clock)}`;
+        : `Done ${formatShortDayAndTime(completedAt, clock)}`;
     return { icon: CircleCheck, iconColor: palette.action, label, value };
   }
   return isSkipped(entry)

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { View } from 'react-native';
 
 import { TaskList } from '../../../../components/TaskList/TaskList';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { usePalette } from '../../../../hooks/usePalette';
+import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { useServices } from '../../../../hooks/useServices';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
 import { useThemedStyles } from '../../../../hooks/useThemedStyles';
@@ -24,24 +23,15 @@ function Banners(): ReactElement {
 }
 
 export function MyTasksTab(): ReactElement {
-  const palette = usePalette();
   const { synchronizer } = useServices();
-  const { isPending: isRefreshing, runAction } = useAsyncAction();
+  const refreshControl = useRefreshControl(synchronizer.requestSync);
   const sections = useStoreSelector(selectHomeSections);
   return (
     <TaskList
       sections={sections}
       ListHeaderComponent={Banners}
       ListEmptyComponent={EmptyListState}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={() => runAction(synchronizer.requestSync)}
-          tintColor={palette.action}
-          colors={[palette.action]}
-          progressBackgroundColor={palette.surface}
-        />
-      }
+      refreshControl={refreshControl}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Keyboard, View, type TextInput } from 'react-native';
 
 import { AppTextInput } from '../../../../components/AppTextInput/AppTextInput';
 import { Card } from '../../../../components/Card/Card';
+import { CompactView } from '../../../../components/CompactView/CompactView';
 import { ErrorText } from '../../../../components/ErrorText/ErrorText';
 import { EscalationTimeline } from '../../../../components/EscalationTimeline/EscalationTimeline';
 import { InlineNote } from '../../../../components/InlineNote/InlineNote';
@@ -25,7 +26,7 @@ export function QuickAddCard(): ReactElement {
   const hasText = quickAdd.text.trim() !== '';
   return (
     <Card isHighlighted={hasText} style={styles.card}>
-      <View style={styles.inputRow}>
+      <CompactView style={styles.inputRow}>
         <AppTextInput
           ref={inputRef}
           aria-label="Quick add"
@@ -51,7 +52,7 @@ export function QuickAddCard(): ReactElement {
             onPress={() => inputRef.current?.focus()}
           />
         )}
-      </View>
+      </CompactView>
       {hasText && (
         <View style={styles.preview}>
           <View>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { RefreshControl, ScrollView } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { AddSpaceMode } from '../../../../components/AddSpaceSheet/addSpaceForm';
 import { AddSpaceSheet } from '../../../../components/AddSpaceSheet/AddSpaceSheet';
 import { NoSpacesMessage } from '../../../../components/NoSpacesMessage/NoSpacesMessage';
 import { SharedLoadState } from '../../../../components/SharedLoadState/SharedLoadState';
-import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { usePalette } from '../../../../hooks/usePalette';
+import { useRefreshControl } from '../../../../hooks/useRefreshControl';
 import { useServices } from '../../../../hooks/useServices';
 import { useStackNavigation } from '../../../../hooks/useStackNavigation';
 import { useStoreSelector } from '../../../../hooks/useStoreSelector';
@@ -24,7 +23,6 @@ import { buildStyles } from './SharedTab.styles';
 import { SpaceSection } from './SpaceSection';
 
 export function SharedTab(): ReactElement {
-  const palette = usePalette();
   const styles = useThemedStyles(buildStyles);
   const navigation = useStackNavigation();
   const { spaces } = useServices();
@@ -32,23 +30,12 @@ export function SharedTab(): ReactElement {
   const hasSpaces = useStoreSelector(state => selectSpaces(state).length > 0);
   const requests = useStoreSelector(selectRequests);
   const sentAssignments = useStoreSelector(selectSentAssignments);
-  const refresh = useAsyncAction();
+  const refreshControl = useRefreshControl(spaces.refreshContent);
   const [addSpaceMode, setAddSpaceMode] = useState<AddSpaceMode | null>(null);
 
   return (
     <>
-      <ScrollView
-        contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isPending}
-            tintColor={palette.action}
-            colors={[palette.action]}
-            progressBackgroundColor={palette.surface}
-            onRefresh={() => refresh.runAction(spaces.refreshContent)}
-          />
-        }
-      >
+      <ScrollView contentContainerStyle={styles.content} refreshControl={refreshControl}>
         {!isLoaded && <SharedLoadState />}
         {isLoaded && !hasSpaces && (
           <NoSpacesMessage

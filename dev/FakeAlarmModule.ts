@@ -56,7 +56,9 @@ export class FakeAlarmModule implements AlarmModule {
     return this.scheduler.listEntries();
   }
 
+  /** The native module counts an alarm as ringing from its time on, even before its trigger fires. */
   async listRingingAlarms(): Promise<Alarm[]> {
+    this.scheduler.fireDueEntries();
     return this.ringingAlarms;
   }
 

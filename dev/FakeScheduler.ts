@@ -46,7 +46,8 @@ export class FakeScheduler<Entry> {
     }
   }
 
-  private fireDueEntries(): void {
+  fireDueEntries(): void {
+    this.timer?.cancel();
     this.timer = null;
     const nowMs = this.clock.getNow().getTime();
     for (const [id, entry] of this.entryById) {

@@ -75,6 +75,18 @@ describe('a failed OS call', () => {
 });
 
 describe('an alarm', () => {
+  it('rings when a replan runs between its time and its trigger', async () => {
+    const device = await startOfflineDevice(server);
+    await createTaskDueAt(device, '10:16', { level: 'breakthrough' });
+    vi.spyOn(device.platform.clock, 'getNow').mockReturnValue(
+      new Date(resolveLocal('2027-01-07T10:27')),
+    );
+
+    await device.services.alerts.replan();
+
+    expect(isAlarmSounding(device)).toBe(true);
+  });
+
   it('rings after the clock moved back to before its last answer', async () => {
     const device = await startOfflineDevice(server);
     const { id, seriesId } = await createTaskDueAt(device, '11:00', { level: 'breakthrough' });

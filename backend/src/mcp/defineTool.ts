@@ -27,7 +27,7 @@ interface ToolDefinition<Input, Output extends z.ZodObject> {
   runTool(context: ServiceContext, agent: Agent, input: Input): Promise<z.infer<Output>>;
 }
 
-export interface Tool {
+interface Tool {
   scope: AgentScope;
   addToServer(server: McpServer, context: ServiceContext, agent: Agent): void;
 }

@@ -4,6 +4,7 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 
 import { lockUsers } from '../accounts/users';
 import type { ServiceContext } from '../context';
+import type { Database } from '../database/connection';
 import { runTransaction } from '../database/transaction';
 import { TASK_COLUMNS } from './queries';
 import { saveTasks } from './service';
@@ -20,36 +21,43 @@ interface TaskJob {
   transformTask: (task: Task, now: Date) => Task[];
 }
 
-async function listNextOwnerIds(
-  { database }: ServiceContext,
-  { column, cutoff }: TaskJob,
-  excludedOwnerIds: string[],
-): Promise<string[]> {
-  const rows = await database
-    .select({ ownerId: tasks.ownerId })
-    .from(tasks)
-    .where(and(lte(column, cutoff), notInArray(tasks.ownerId, excludedOwnerIds)))
-    .orderBy(column)
-    .limit(BATCH_TASK_COUNT);
+function getOwnerIds(rows: Pick<Task, 'ownerId'>[]): string[] {
   return [...new Set(rows.map(row => row.ownerId))];
 }
 
-function transformBatch(
-  context: ServiceContext,
-  { column, cutoff, transformTask }: TaskJob,
-  ownerIds: string[],
-): Promise<void> {
+/** The order keeps the tasks of one owner together, because each owner costs one write. */
+function selectBatch(database: Database, job: TaskJob, ownerIds: string[]): Promise<Task[]> {
+  return database
+    .select(TASK_COLUMNS)
+    .from(tasks)
+    .where(and(inArray(tasks.ownerId, ownerIds), lte(job.column, job.cutoff)))
+    .orderBy(tasks.ownerId)
+    .limit(BATCH_TASK_COUNT);
+}
+
+/** Of the owners of the oldest tasks, returns only those whose tasks fit in one batch. */
+async function listNextOwnerIds(
+  { database }: ServiceContext,
+  job: TaskJob,
+  excludedOwnerIds: string[],
+): Promise<string[]> {
+  const oldestTasks = await database
+    .select({ ownerId: tasks.ownerId })
+    .from(tasks)
+    .where(and(lte(job.column, job.cutoff), notInArray(tasks.ownerId, excludedOwnerIds)))
+    .orderBy(job.column)
+    .limit(BATCH_TASK_COUNT);
+  return getOwnerIds(await selectBatch(database, job, getOwnerIds(oldestTasks)));
+}
+
+function transformBatch(context: ServiceContext, job: TaskJob, ownerIds: string[]): Promise<void> {
   return runTransaction(context, async transaction => {
     await lockUsers(transaction, ownerIds);
-    const batch = await transaction.database
-      .select(TASK_COLUMNS)
-      .from(tasks)
-      .where(and(inArray(tasks.ownerId, ownerIds), lte(column, cutoff)))
-      .orderBy(tasks.ownerId)
-      .limit(BATCH_TASK_COUNT);
+    // A request or another process may have changed the tasks before the locks were taken.
+    const batch = await selectBatch(transaction.database, job, ownerIds);
     for (const ownerId of ownerIds) {
       const tasksBefore = batch.filter(task => task.ownerId === ownerId);
-      const tasksAfter = tasksBefore.flatMap(task => transformTask(task, transaction.now));
+      const tasksAfter = tasksBefore.flatMap(task => job.transformTask(task, transaction.now));
       await saveTasks(transaction, ownerId, tasksBefore, tasksAfter);
     }
   });

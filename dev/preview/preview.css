@@ -38,6 +38,16 @@ textarea {
   scrollbar-width: none;
 }
 
+/* The stand-ins for the system's pickers. */
+input[type='date'],
+input[type='time'] {
+  min-height: 44px;
+  padding: 0 12px;
+  border: 1px solid #8a919e;
+  border-radius: 14px;
+  font: 15px PlusJakartaSans-Medium;
+}
+
 /* A multiline input grows with its text on a phone. */
 textarea {
   field-sizing: content;

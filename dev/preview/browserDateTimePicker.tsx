@@ -1,5 +1,19 @@
+import type { ReactElement } from 'react';
+
 import type { DateTimePicker } from '../../frontend/src/platform/dateTimePicker';
 import { emitPickerValue, getPickerValue, type PickerOptions } from '../pickerValues';
+
+function InlinePicker(options: PickerOptions): ReactElement {
+  return (
+    <input
+      type={options.mode}
+      aria-label="Picker value"
+      required
+      value={getPickerValue(options)}
+      onChange={({ target }) => target.validity.valid && emitPickerValue(options, target.value)}
+    />
+  );
+}
 
 function openDialog(options: PickerOptions): void {
   const input = Object.assign(document.createElement('input'), {
@@ -20,5 +34,4 @@ function openDialog(options: PickerOptions): void {
   dialog.showModal();
 }
 
-/** The preview runs as Android, so it needs only the dialog. */
-export const browserDateTimePicker: DateTimePicker = { InlinePicker: () => null, openDialog };
+export const browserDateTimePicker: DateTimePicker = { InlinePicker, openDialog };

@@ -1,8 +1,12 @@
+import { useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE } from '../constants/typography';
+import { MaxFontScaleContext } from '../context/MaxFontScaleContext';
 
-/** True if the system's text is so large that a side-by-side layout must stack. */
+/** True if text is drawn so large that a side-by-side layout must stack. */
 export function useIsLargeText(): boolean {
-  return useWindowDimensions().fontScale > MAX_COMPACT_FONT_SCALE;
+  const { fontScale } = useWindowDimensions();
+  const maxFontScale = useContext(MaxFontScaleContext);
+  return Math.min(fontScale, maxFontScale) > MAX_COMPACT_FONT_SCALE;
 }

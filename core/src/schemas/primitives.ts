@@ -50,4 +50,3 @@ export const rruleSchema = z
 
 /** The body of every error reply. */
 export const errorResponseSchema = z.object({ code: z.string(), message: z.string() });
-export type ErrorResponse = z.infer<typeof errorResponseSchema>;

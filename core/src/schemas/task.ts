@@ -23,7 +23,6 @@ export const tzModeSchema = z.enum(['floating', 'fixed']);
 export type TzMode = z.infer<typeof tzModeSchema>;
 
 export const taskStatusSchema = z.enum(['open', 'snoozed', 'done', 'missed']);
-export type TaskStatus = z.infer<typeof taskStatusSchema>;
 
 export const DEFAULT_LEVEL: Level = 'firm';
 
@@ -54,7 +53,6 @@ export const taskContentSchema = z.object({
   headsUpMin: headsUpMinSchema,
   nudgeMin: nudgeMinSchema,
 });
-export type TaskContent = z.infer<typeof taskContentSchema>;
 
 /** Every field that a user sets. */
 export const taskDraftSchema = scheduleSchema.safeExtend(taskContentSchema.shape);

@@ -9,7 +9,7 @@ import { registerAssignmentRoutes } from './assignments/routes';
 import { addAuthenticationHook } from './auth/guard';
 import { registerAuthRoutes } from './auth/routes';
 import type { RoutePlugin, ServiceContext } from './context';
-import { createPool, getDatabase } from './database/connection';
+import { createPool, getConnectionDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
 import { handleError } from './errorHandler';
 import { NotFoundError } from './errors';
@@ -79,7 +79,7 @@ export async function buildApp(
   const context: ServiceContext = {
     ...services,
     pool,
-    database: getDatabase(pool),
+    database: getConnectionDatabase(pool),
     log: app.log,
     realtime,
     pushGateway:

@@ -5,7 +5,7 @@ import {
   parseQuickAdd,
   type QuickAddOptions,
   type QuickAddResult,
-  type Schedule,
+  type TaskSchedule,
 } from '@duebell/core';
 
 /** Parses `text` as typed on Thursday 2027-01-07 at 10:15 in Berlin, unless `options` differ. */
@@ -15,7 +15,7 @@ export function parseText(text: string, options: Partial<QuickAddOptions> = {}):
 }
 
 /** Returns up to `occurrenceCount` due times as "YYYY-MM-DDTHH:mm" in `schedule.tz`. */
-export function listLocalOccurrences(schedule: Schedule, occurrenceCount: number): string[] {
+export function listLocalOccurrences(schedule: TaskSchedule, occurrenceCount: number): string[] {
   return listOccurrences(schedule, occurrenceCount)
     .map(Date.parse)
     .map(dueMs => `${getLocalDate(dueMs, schedule.tz)}T${getLocalTime(dueMs, schedule.tz)}`);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import {
   createOwnOrigin,
   resolveLocalDateTime,
-  type Schedule,
+  type TaskSchedule,
   type Task,
   type TaskDraft,
   type TaskMutation,
@@ -19,7 +19,10 @@ export function resolveLocal(localDateTime: string, timezone = TEST_TIMEZONE): s
 }
 
 /** Returns a floating one-off schedule that is due at `localDateTime` ("YYYY-MM-DDTHH:mm"). */
-export function buildSchedule(localDateTime: string, overrides: Partial<Schedule> = {}): Schedule {
+export function buildSchedule(
+  localDateTime: string,
+  overrides: Partial<TaskSchedule> = {},
+): TaskSchedule {
   const tz = overrides.tz ?? TEST_TIMEZONE;
   return {
     dueAt: resolveLocal(localDateTime, tz),

@@ -41,6 +41,6 @@ export function memoizeByConnection<Connection extends object, Value>(
   };
 }
 
-export const getDatabase = memoizeByConnection((connection: Pool | PoolClient): Database =>
-  drizzle({ client: connection }),
+export const getConnectionDatabase = memoizeByConnection(
+  (connection: Pool | PoolClient): Database => drizzle({ client: connection }),
 );

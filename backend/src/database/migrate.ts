@@ -3,7 +3,7 @@ import { runMigrations as runWorkerMigrations } from 'graphile-worker';
 import type { Pool } from 'pg';
 
 import { MIGRATIONS_DIRECTORY } from '../paths';
-import { getDatabase } from './connection';
+import { getConnectionDatabase } from './connection';
 
 /** Applies pending migrations. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(pool: Pool): Promise<void> {
@@ -11,7 +11,7 @@ export async function migrateDatabase(pool: Pool): Promise<void> {
   try {
     await client.query("SELECT pg_advisory_lock(hashtext('duebell_migrations'))");
     await runWorkerMigrations({ pgPool: pool });
-    await migrate(getDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
+    await migrate(getConnectionDatabase(client), { migrationsFolder: MIGRATIONS_DIRECTORY });
   } finally {
     // Destroying the connection releases the lock.
     client.release(true);

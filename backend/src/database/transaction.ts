@@ -2,7 +2,7 @@ import { DatabaseError } from 'pg';
 
 import type { ServiceContext } from '../context';
 import type { RealtimeEmitter } from '../realtime/emitter';
-import { getDatabase, type Database } from './connection';
+import { getConnectionDatabase, type Database } from './connection';
 
 const DEADLOCK_ERROR_CODE = '40P01';
 
@@ -27,7 +27,7 @@ async function attemptTransaction<Result>(
   const emitCallbacks: (() => void)[] = [];
   const client = await context.pool.connect();
   // The client's own Database, unlike Drizzle's per-transaction one, keeps its prepared statements.
-  const database = getDatabase(client);
+  const database = getConnectionDatabase(client);
   const transaction: Transaction = {
     database,
     now: context.clock.getNow(),

@@ -6,7 +6,7 @@ import {
   parseQuickAdd,
   pickSchedule,
   taskContentSchema,
-  type Schedule,
+  type TaskSchedule,
   type Task,
   type TaskDraft,
 } from '@duebell/core';
@@ -18,7 +18,7 @@ import type { TaskWarning } from './responses';
 
 /** What either `text` or the separate fields of a request say about the task. */
 interface RequestedTask extends Pick<TaskDraft, 'title' | 'level'> {
-  schedule: Schedule;
+  schedule: TaskSchedule;
   warnings: TaskWarning[];
 }
 
@@ -48,7 +48,7 @@ function readFields(request: CreateTaskRequest, tz: string): RequestedTask {
   if (title === undefined) {
     throw new InvalidRequestError('title: is required unless text is set');
   }
-  const schedule: Schedule = { dueAt, localDueTime, tzMode: 'floating', tz, rrule };
+  const schedule: TaskSchedule = { dueAt, localDueTime, tzMode: 'floating', tz, rrule };
   const expectedTime = normalizeSchedule(schedule).localDueTime;
   if (localDueTime !== null && localDueTime !== expectedTime) {
     throw new InvalidRequestError(

@@ -1,13 +1,13 @@
 /** The alerts of one occurrence. Each is computed on request, because a firm task has about 285. */
 import type { DueSchedule } from '../recurrence';
-import type { Schedule, Task } from '../schemas';
+import type { TaskSchedule, Task } from '../schemas';
 import { getMissedDeadlineMs, MIN_OCCURRENCE_DURATION_MS } from '../tasks';
 import { MINUTE_MS } from '../time';
 import { findNudgeAfter, GENTLE_NUDGE_COUNT } from './nudges';
 import type { QuietHours } from './quietHours';
 
 /** The fields of a task or a draft that determine its alerts. */
-export type EscalationFields = Schedule &
+export type EscalationFields = TaskSchedule &
   Pick<Task, 'level' | 'headsUpMin' | 'nudgeMin'> &
   Partial<Pick<Task, 'snoozeUntil'>>;
 

@@ -22,7 +22,7 @@ export function getDayStart(wallClockMs: number): DateMs {
 }
 
 /** Returns "YYYY-MM-DD". */
-export function formatDate(date: DateMs): string {
+export function formatIsoDate(date: DateMs): string {
   return toTimestamp(date).slice(0, 10);
 }
 

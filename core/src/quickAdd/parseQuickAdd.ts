@@ -1,4 +1,4 @@
-import { DEFAULT_LEVEL, type Level, type Schedule } from '../schemas/task';
+import { DEFAULT_LEVEL, type Level, type TaskSchedule } from '../schemas/task';
 import { toWallClockMs } from '../time';
 import { buildTitle } from './buildTitle';
 import { getDayStart } from './calendar';
@@ -17,14 +17,14 @@ export interface QuickAddOptions {
   ignoredFields?: readonly QuickAddField[];
 }
 
-export interface QuickAddResult extends Schedule {
+export interface QuickAddResult extends TaskSchedule {
   /** Not validated: it is empty if the text has only a schedule, and it can be too long. */
   title: string;
   level: Level;
   /** The fields whose words were removed from the title, and which `ignoredFields` can clear. */
   parsedFields: QuickAddField[];
   /** The schedule with the other of AM and PM, if the text named neither. */
-  alternativeSchedule: Schedule | null;
+  alternativeSchedule: TaskSchedule | null;
   /** Unsupported or ambiguous phrases, as typed. They stay in the title. */
   unsupportedPhrases: string[];
 }
@@ -36,7 +36,7 @@ const FIELDS: QuickAddField[] = ['date', 'time', 'recurrence', 'level'];
 interface Resolution {
   phrases: Phrase[];
   parts: ReminderParts;
-  schedule: Schedule | null;
+  schedule: TaskSchedule | null;
 }
 
 /** If the recurrence phrases give no valid series together, they all become unsupported. */
@@ -55,7 +55,7 @@ function resolvePhrases(phrases: Phrase[], reference: ReferenceTime): Resolution
 function resolveAlternative(
   { parts, schedule }: Resolution,
   reference: ReferenceTime,
-): Schedule | null {
+): TaskSchedule | null {
   const isMeridiemInferred = parts.clockTime?.isMeridiemMissing && !parts.dayPeriod;
   return isMeridiemInferred && schedule?.localDueTime
     ? resolveSchedule(parts, [swapMeridiem(schedule.localDueTime)], reference)

@@ -1,11 +1,11 @@
 import { formatRecurrence, type Recurrence } from '../recurrence';
 import { anchorRecurrence, findFirstDate, findNextDate } from '../recurrence/ruleDates';
-import type { Schedule } from '../schemas/task';
+import type { TaskSchedule } from '../schemas/task';
 import { HOUR_MS, MINUTE_MS, toInstantMs, toTimestamp, toWallClockMs } from '../time';
 import {
   addDuration,
   DAYS_PER_WEEK,
-  formatDate,
+  formatIsoDate,
   getDayStart,
   MAX_DATE,
   shiftDate,
@@ -14,16 +14,20 @@ import { isRecurring, resolveRecurrence } from './resolveRecurrence';
 import { formatLocalTime, MINUTES_PER_DAY } from './resolveTime';
 import type { DateMs, ReferenceTime, ReminderParts } from './types';
 
-export function createEmptySchedule(timezone: string): Schedule {
+export function createEmptySchedule(timezone: string): TaskSchedule {
   return { dueAt: null, localDueTime: null, tzMode: 'floating', tz: timezone, rrule: null };
 }
 
-function createFloatingSchedule(wallClockMs: number, tz: string, rrule: string | null): Schedule {
+function createFloatingSchedule(
+  wallClockMs: number,
+  tz: string,
+  rrule: string | null,
+): TaskSchedule {
   const dueAt = toTimestamp(toInstantMs(wallClockMs, tz));
   return { dueAt, localDueTime: formatLocalTime(wallClockMs), tzMode: 'floating', tz, rrule };
 }
 
-function createFixedSchedule(dueMs: number, tz: string): Schedule {
+function createFixedSchedule(dueMs: number, tz: string): TaskSchedule {
   const localDueTime = formatLocalTime(toWallClockMs(dueMs, tz));
   return { dueAt: toTimestamp(dueMs), localDueTime, tzMode: 'fixed', tz, rrule: null };
 }
@@ -62,7 +66,7 @@ function resolveOneOff(
   parts: ReminderParts,
   dayMinutes: number[],
   reference: ReferenceTime,
-): Schedule | null {
+): TaskSchedule | null {
   const { fixedDueMs, dates, clockTime, dayPeriod } = parts;
   if (fixedDueMs !== undefined) {
     return createFixedSchedule(fixedDueMs, reference.timezone);
@@ -104,7 +108,7 @@ function applySeriesEnd(
     return rule;
   }
   const lastDate = lastDates.find(date => date >= firstDate && date <= MAX_DATE);
-  return lastDate === undefined ? null : { ...rule, until: formatDate(lastDate) };
+  return lastDate === undefined ? null : { ...rule, until: formatIsoDate(lastDate) };
 }
 
 /** Moves the weekdays of "every Friday at midnight" to Saturday, on which it is due. */
@@ -118,14 +122,14 @@ function resolveSeries(
   parts: ReminderParts,
   dayMinute: number,
   reference: ReferenceTime,
-): Schedule | null {
+): TaskSchedule | null {
   const typedRule = resolveRecurrence(parts);
   if (typedRule === null) {
     return null;
   }
   const futureStartMs = findSeriesStart(typedRule, parts.dates, dayMinute, reference);
   const startMs = futureStartMs ?? reference.today + dayMinute * MINUTE_MS;
-  const startDate = formatDate(startMs);
+  const startDate = formatIsoDate(startMs);
   const endlessRule = anchorRecurrence(shiftWeekdays(typedRule, dayMinute), startDate);
   const findDate = futureStartMs === null ? findNextDate : findFirstDate;
   const firstMatch = findDate(endlessRule, startDate);
@@ -146,7 +150,7 @@ export function resolveSchedule(
   parts: ReminderParts,
   dayMinutes: number[],
   reference: ReferenceTime,
-): Schedule | null {
+): TaskSchedule | null {
   return isRecurring(parts)
     ? resolveSeries(parts, Math.min(...dayMinutes), reference)
     : resolveOneOff(parts, dayMinutes, reference);

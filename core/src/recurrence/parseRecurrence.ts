@@ -41,7 +41,7 @@ function splitList(value: string | undefined): string[] {
   return [...new Set(value?.split(','))];
 }
 
-function parseFrequency(value: string | undefined): Frequency {
+function parseFrequencyPart(value: string | undefined): Frequency {
   const frequency = FREQUENCIES.find(candidate => candidate === value?.toLowerCase());
   if (frequency === undefined) {
     throw new RecurrenceError(`FREQ must be DAILY, WEEKLY, MONTHLY or YEARLY, received ${value}`);
@@ -122,7 +122,7 @@ function parseDaySelection(parts: RuleParts): DaySelection {
 /** Parses RFC 5545 text. Throws `RecurrenceError` if `rrule` is malformed or not in the allowlist. */
 export function parseRecurrence(rrule: string): Recurrence {
   const parts = splitParts(rrule);
-  const frequency = parseFrequency(parts.FREQ);
+  const frequency = parseFrequencyPart(parts.FREQ);
   const recurrence: Recurrence = {
     frequency,
     interval: parseInteger('INTERVAL', parts.INTERVAL ?? '1', MAX_INTERVAL_BY_FREQUENCY[frequency]),

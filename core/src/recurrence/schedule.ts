@@ -1,17 +1,23 @@
-import type { Schedule } from '../schemas/task';
+import type { TaskSchedule } from '../schemas/task';
 import { addDays, DAY_MS, getLocalDate, getLocalTime, resolveLocalDateTime } from '../time';
 import { formatRecurrence } from './formatRecurrence';
 import { parseRecurrence } from './parseRecurrence';
 import { anchorRecurrence, findFirstDate, findLastDateBefore, findNextDate } from './ruleDates';
 
 /** A schedule that has a due time. */
-export type DueSchedule = Schedule & { dueAt: string };
+export type DueSchedule = TaskSchedule & { dueAt: string };
 
-export function hasDueTime<T extends Schedule>(schedule: T): schedule is T & DueSchedule {
+export function hasDueTime<T extends TaskSchedule>(schedule: T): schedule is T & DueSchedule {
   return Boolean(schedule.dueAt);
 }
 
-export function pickSchedule({ dueAt, localDueTime, tzMode, tz, rrule }: Schedule): Schedule {
+export function pickSchedule({
+  dueAt,
+  localDueTime,
+  tzMode,
+  tz,
+  rrule,
+}: TaskSchedule): TaskSchedule {
   return { dueAt, localDueTime, tzMode, tz, rrule };
 }
 
@@ -36,7 +42,7 @@ export function getLocalDue({ dueAt, localDueTime, tz }: DueSchedule): {
 }
 
 /** Returns the schedule of the next occurrence, or null for a one-off or the end of a series. */
-export function getNextSchedule(schedule: Schedule): DueSchedule | null {
+export function getNextSchedule(schedule: TaskSchedule): DueSchedule | null {
   if (!schedule.rrule || !hasDueTime(schedule)) {
     return null;
   }
@@ -56,7 +62,7 @@ export function getNextSchedule(schedule: Schedule): DueSchedule | null {
 }
 
 /** Returns up to `occurrenceCount` due timestamps, starting with `schedule.dueAt`. */
-export function listOccurrences(schedule: Schedule, occurrenceCount: number): string[] {
+export function listOccurrences(schedule: TaskSchedule, occurrenceCount: number): string[] {
   const dueTimestamps: string[] = [];
   let current = hasDueTime(schedule) ? schedule : null;
   while (current !== null && dueTimestamps.length < occurrenceCount) {
@@ -67,7 +73,7 @@ export function listOccurrences(schedule: Schedule, occurrenceCount: number): st
 }
 
 /** Returns the stored form of `schedule`: `localDueTime` agrees with `dueAt`, `rrule` is canonical. */
-export function normalizeSchedule(schedule: Schedule): Schedule {
+export function normalizeSchedule(schedule: TaskSchedule): TaskSchedule {
   if (!hasDueTime(schedule)) {
     return { ...pickSchedule(schedule), localDueTime: null, rrule: null };
   }
@@ -79,7 +85,7 @@ export function normalizeSchedule(schedule: Schedule): Schedule {
 }
 
 /** Moves a recurring `schedule` to the first match of its rule on or after its due date. */
-export function alignToRule(schedule: Schedule): Schedule {
+export function alignToRule(schedule: TaskSchedule): TaskSchedule {
   if (!schedule.rrule || !hasDueTime(schedule)) {
     return schedule;
   }
@@ -94,7 +100,7 @@ export function alignToRule(schedule: Schedule): Schedule {
  * Moves a recurring `schedule` to its first occurrence at or after `earliestDueMs`, or to its last
  * one if UNTIL ends the series before that. The omitted occurrences do not reduce COUNT.
  */
-export function omitPastOccurrences(schedule: Schedule, earliestDueMs: number): Schedule {
+export function omitPastOccurrences(schedule: TaskSchedule, earliestDueMs: number): TaskSchedule {
   if (!schedule.rrule || !hasDueTime(schedule) || Date.parse(schedule.dueAt) >= earliestDueMs) {
     return schedule;
   }
@@ -120,12 +126,12 @@ export function omitPastOccurrences(schedule: Schedule, earliestDueMs: number): 
 }
 
 /** Returns the schedule of a new task. A recurring one begins at its first match from `now` on. */
-export function getInitialSchedule(schedule: Schedule, now: Date): Schedule {
+export function getInitialSchedule(schedule: TaskSchedule, now: Date): TaskSchedule {
   return omitPastOccurrences(alignToRule(normalizeSchedule(schedule)), now.getTime());
 }
 
 /** Returns a floating `schedule` at the same wall-clock time in `timezone`, and a fixed one as is. */
-export function moveToTimezone<T extends Schedule>(schedule: T, timezone: string): T {
+export function moveToTimezone<T extends TaskSchedule>(schedule: T, timezone: string): T {
   if (schedule.tzMode === 'fixed' || schedule.tz === timezone) {
     return schedule;
   }

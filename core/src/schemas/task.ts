@@ -44,7 +44,7 @@ export const scheduleSchema = z
     rrule: rruleSchema.nullable(),
   })
   .check(ruleStartCheck);
-export type Schedule = z.infer<typeof scheduleSchema>;
+export type TaskSchedule = z.infer<typeof scheduleSchema>;
 
 export const taskContentSchema = z.object({
   title: createLineSchema(MAX_TITLE_LENGTH),

@@ -1,7 +1,7 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import { getLocalDue, getNextSchedule, moveToTimezone, type DueSchedule } from '../recurrence';
-import type { Schedule, Task } from '../schemas';
+import type { TaskSchedule, Task } from '../schemas';
 import { DAY_MS, HOUR_MS, toTimestamp } from '../time';
 
 /** Part of the stored format: every client and server must derive the same successor ids. */
@@ -42,7 +42,9 @@ export function createSuccessor(task: Task, schedule = getNextSchedule(task)): T
 }
 
 /** Returns the instant at which `task` becomes missed if it stays open: Infinity without a due time. */
-export function getMissedDeadlineMs(task: Schedule & Partial<Pick<Task, 'snoozeUntil'>>): number {
+export function getMissedDeadlineMs(
+  task: TaskSchedule & Partial<Pick<Task, 'snoozeUntil'>>,
+): number {
   if (!task.dueAt) {
     return Infinity;
   }

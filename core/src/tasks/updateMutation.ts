@@ -7,7 +7,7 @@ import {
   omitPastOccurrences,
   type DueSchedule,
 } from '../recurrence';
-import { taskContentSchema, type Schedule, type Task, type TaskChanges } from '../schemas';
+import { taskContentSchema, type TaskSchedule, type Task, type TaskChanges } from '../schemas';
 import { DAY_MS } from '../time';
 import { isActiveTask } from './advanceTask';
 import { isLatestWrite } from './lastWriteWins';
@@ -40,10 +40,10 @@ function mergeContent(task: Task, changes: TaskChanges, updatedAt: string): Task
  * rule the date stays as requested, so that one occurrence can move to another day.
  */
 export function getEditedSchedule(
-  currentSchedule: Schedule,
-  requestedSchedule: Schedule,
+  currentSchedule: TaskSchedule,
+  requestedSchedule: TaskSchedule,
   now: Date,
-): Schedule {
+): TaskSchedule {
   const schedule = normalizeSchedule(requestedSchedule);
   const alignedSchedule =
     schedule.rrule === currentSchedule.rrule ? schedule : alignToRule(schedule);
@@ -58,7 +58,7 @@ function startsNewRuleAfter(task: Task, schedule: DueSchedule): boolean {
 
 function rescheduleOccurrence(
   chain: OccurrenceChain,
-  requestedSchedule: Schedule,
+  requestedSchedule: TaskSchedule,
   updatedAt: string,
 ): OccurrenceChain {
   if (!chain.every(task => isLatestWrite(updatedAt, task.fieldUpdatedAt.schedule))) {

@@ -23,7 +23,7 @@ export function formatLocalTime(localTime: string, uses24HourClock: boolean): st
   return uses24HourClock ? localTime : dayjs.utc(`2000-01-01T${localTime}`).format('h:mm A');
 }
 
-export function formatTime(timestamp: string, clock: ClockReading): string {
+export function formatTimeOfDay(timestamp: string, clock: ClockReading): string {
   return formatLocalTime(
     getLocalTime(Date.parse(timestamp), clock.timezone),
     clock.uses24HourClock,
@@ -48,7 +48,7 @@ export function formatDay(timestamp: string, clock: ClockReading): string {
 
 /** "Today, 21:00". */
 export function formatDayAndTime(timestamp: string, clock: ClockReading): string {
-  return `${formatDay(timestamp, clock)}, ${formatTime(timestamp, clock)}`;
+  return `${formatDay(timestamp, clock)}, ${formatTimeOfDay(timestamp, clock)}`;
 }
 
 /** "25 min", "1 h", "1 h 30 min" or "2 days", rounded down. */

@@ -1,5 +1,5 @@
 /** User text for recurrence rules. */
-import { LAST_POSITION, type Frequency, type Recurrence, type Schedule } from '@duebell/core';
+import { LAST_POSITION, type Frequency, type Recurrence, type TaskSchedule } from '@duebell/core';
 
 import {
   findWeekdayDate,
@@ -104,7 +104,7 @@ function formatEnd({ count, until }: Recurrence): string | null {
 }
 
 /** "Daily", "Weekly on Tuesday" or "Monthly on the 1st, 3 times left". "Never" for a one-off. */
-export function formatRecurrenceText(schedule: Schedule): string {
+export function formatRecurrenceText(schedule: TaskSchedule): string {
   const recurrence = readRecurrence(schedule);
   if (recurrence === null) {
     return 'Never';
@@ -115,7 +115,7 @@ export function formatRecurrenceText(schedule: Schedule): string {
 }
 
 /** "Weekdays", "Weekly" or "Every 2 months", for a list row. Null for a one-off. */
-export function formatShortRecurrenceText(schedule: Schedule): string | null {
+export function formatShortRecurrenceText(schedule: TaskSchedule): string | null {
   const recurrence = readRecurrence(schedule);
   return recurrence && (findWeeklyGroupText(recurrence) ?? formatPeriod(recurrence));
 }

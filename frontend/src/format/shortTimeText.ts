@@ -5,7 +5,7 @@ import {
   formatDay,
   formatDayAndTime,
   formatLocalDate,
-  formatTime,
+  formatTimeOfDay,
   getDayOffset,
 } from './dateTimeText';
 
@@ -16,7 +16,7 @@ const MAX_WEEKDAY_OFFSET = 6;
 export function formatShortTime(timestamp: string, clock: ClockReading): string {
   const dayOffset = getDayOffset(timestamp, clock);
   // A no-break space keeps "PM" on the line of its time.
-  const time = formatTime(timestamp, clock).replace(' ', '\u00a0');
+  const time = formatTimeOfDay(timestamp, clock).replace(' ', '\u00a0');
   if (dayOffset === 0) {
     return time;
   }

@@ -1,7 +1,7 @@
 import { findNextAlert, isActiveTask, MINUTE_MS, type Settings, type Task } from '@duebell/core';
 
 import type { ClockReading } from '../redux/slices/clockSlice';
-import { formatDuration, formatTime, getDayOffset } from './dateTimeText';
+import { formatDuration, formatTimeOfDay, getDayOffset } from './dateTimeText';
 import { formatShortRecurrenceText } from './recurrenceText';
 import { formatMemberName } from './sharedText';
 import { formatShortTime, formatTimePhrase } from './shortTimeText';
@@ -60,8 +60,10 @@ function formatFixedTimeText({ tzMode, tz, dueAt }: Task, clock: ClockReading): 
   if (tzMode !== 'fixed' || dueAt === null || Date.parse(dueAt) <= clock.nowMs) {
     return null;
   }
-  const timeText = formatTime(dueAt, { ...clock, timezone: tz });
-  return timeText === formatTime(dueAt, clock) ? null : `${timeText} in ${formatTimezoneName(tz)}`;
+  const timeText = formatTimeOfDay(dueAt, { ...clock, timezone: tz });
+  return timeText === formatTimeOfDay(dueAt, clock)
+    ? null
+    : `${timeText} in ${formatTimezoneName(tz)}`;
 }
 
 function formatSnoozeText(task: Task, clock: ClockReading): string | null {

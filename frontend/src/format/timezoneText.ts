@@ -1,4 +1,4 @@
-import type { Schedule } from '@duebell/core';
+import type { TaskSchedule } from '@duebell/core';
 
 /** "New York" for "America/New_York". */
 export function formatTimezoneName(timezone: string): string {
@@ -6,6 +6,6 @@ export function formatTimezoneName(timezone: string): string {
 }
 
 /** "Floating" or "Fixed to Berlin". */
-export function formatTzMode({ tzMode, tz }: Schedule): string {
+export function formatTzMode({ tzMode, tz }: TaskSchedule): string {
   return tzMode === 'floating' ? 'Floating' : `Fixed to ${formatTimezoneName(tz)}`;
 }

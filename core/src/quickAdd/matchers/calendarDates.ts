@@ -3,7 +3,7 @@ import { createRecurrence, type Recurrence } from '../../recurrence';
 import { findFirstDate } from '../../recurrence/ruleDates';
 import {
   createDate,
-  formatDate,
+  formatIsoDate,
   getMonthStart,
   listAnnualDates,
   listMonthDayDates,
@@ -91,8 +91,8 @@ function listRuleDates(rule: Recurrence, startDate: DateMs): DateMs[] {
   if (!isValidRecurrence(rule)) {
     return [];
   }
-  const firstDate = Date.parse(findFirstDate(rule, formatDate(startDate)));
-  return [firstDate, Date.parse(findFirstDate(rule, formatDate(shiftDate(firstDate, 1))))];
+  const firstDate = Date.parse(findFirstDate(rule, formatIsoDate(startDate)));
+  return [firstDate, Date.parse(findFirstDate(rule, formatIsoDate(shiftDate(firstDate, 1))))];
 }
 
 export const calendarDateMatchers: Matcher[] = [

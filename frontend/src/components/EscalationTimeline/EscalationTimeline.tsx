@@ -8,7 +8,7 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { formatLocalDate, formatTime, getDayOffset } from '../../format/dateTimeText';
+import { formatLocalDate, formatTimeOfDay, getDayOffset } from '../../format/dateTimeText';
 import { useClock } from '../../hooks/useClock';
 import { useEscalationContext } from '../../hooks/useEscalationContext';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
@@ -22,7 +22,7 @@ import { buildStyles } from './EscalationTimeline.styles';
 
 /** "20:10", or "Wed 07:00" if `fireAt` is not on the day of `dueAt`. */
 function formatStageTime(fireAt: string, dueAt: string, clock: ClockReading): string {
-  const time = formatTime(fireAt, clock);
+  const time = formatTimeOfDay(fireAt, clock);
   if (getDayOffset(fireAt, clock) === getDayOffset(dueAt, clock)) {
     return time;
   }

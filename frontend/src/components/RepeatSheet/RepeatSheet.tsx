@@ -1,8 +1,13 @@
-import { formatRecurrence, listOccurrences, type Recurrence, type Schedule } from '@duebell/core';
+import {
+  formatRecurrence,
+  listOccurrences,
+  type Recurrence,
+  type TaskSchedule,
+} from '@duebell/core';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState, type ReactElement } from 'react';
 
-import { formatDay, formatTime } from '../../format/dateTimeText';
+import { formatDay, formatTimeOfDay } from '../../format/dateTimeText';
 import { useClock } from '../../hooks/useClock';
 import type { ClockReading } from '../../redux/slices/clockSlice';
 import { readRecurrence } from '../../services/schedules/recurrenceDays';
@@ -19,13 +24,13 @@ const PREVIEW_DATE_COUNT = 4;
 const NO_BREAK_SPACE = '\u00A0';
 
 /** "Tue 12 Jan at 20:00, Tue 19 Jan, Tue 26 Jan, Tue 2 Feb and so on." */
-function formatNextDates(schedule: Schedule, clock: ClockReading): string {
+function formatNextDates(schedule: TaskSchedule, clock: ClockReading): string {
   const timestamps = listOccurrences(schedule, PREVIEW_DATE_COUNT + 1);
   const days = timestamps
     .slice(0, PREVIEW_DATE_COUNT)
     .map((timestamp, index) =>
       index === 0
-        ? `${formatDay(timestamp, clock)} at ${formatTime(timestamp, clock)}`
+        ? `${formatDay(timestamp, clock)} at ${formatTimeOfDay(timestamp, clock)}`
         : formatDay(timestamp, clock),
     );
   const ending = timestamps.length > PREVIEW_DATE_COUNT ? ' and so on.' : ', then it ends.';
@@ -33,7 +38,7 @@ function formatNextDates(schedule: Schedule, clock: ClockReading): string {
 }
 
 interface RepeatSheetProps {
-  schedule: Schedule;
+  schedule: TaskSchedule;
   onChange: (rrule: string | null) => void;
   onClose: () => void;
 }

@@ -1,4 +1,4 @@
-import type { Schedule, TaskDraft } from '@duebell/core';
+import type { TaskSchedule, TaskDraft } from '@duebell/core';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Globe from 'lucide-react-native/icons/globe';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -23,7 +23,7 @@ import { TzModeSheet } from '../TzModeSheet/TzModeSheet';
 interface ScheduleGroupProps {
   draft: TaskDraft;
   isReadOnly?: boolean;
-  onChange: (schedule: Schedule) => void;
+  onChange: (schedule: TaskSchedule) => void;
 }
 
 export function ScheduleGroup({ draft, isReadOnly, onChange }: ScheduleGroupProps): ReactElement {

@@ -1,4 +1,4 @@
-import type { Schedule, TzMode } from '@duebell/core';
+import type { TaskSchedule, TzMode } from '@duebell/core';
 import { useState, type ReactElement } from 'react';
 
 import { formatLocalTime } from '../../format/dateTimeText';
@@ -12,7 +12,7 @@ import { OptionPicker } from '../OptionPicker/OptionPicker';
 const EXAMPLE_TIME = '08:00';
 
 interface TzModeSheetProps {
-  schedule: Schedule;
+  schedule: TaskSchedule;
   onChange: (tzMode: TzMode) => void;
   onClose: () => void;
 }

@@ -1,6 +1,6 @@
 import { MINUTE_MS, type PlannedAlert } from '@duebell/core';
 
-import { formatDuration, formatTime } from '../../format/dateTimeText';
+import { formatDuration, formatTimeOfDay } from '../../format/dateTimeText';
 import type { ClockReading } from '../../redux/slices/clockSlice';
 import { isUrgentNudge } from './notificationChannels';
 
@@ -33,7 +33,7 @@ export function formatAlertText(alert: PlannedAlert, clock: ClockReading): Alert
     case 'headsUp':
       return {
         title,
-        body: `Coming up at ${formatTime(dueAt, clock)}, in ${formatDuration(Math.max(MINUTE_MS, -overdueMs))}`,
+        body: `Coming up at ${formatTimeOfDay(dueAt, clock)}, in ${formatDuration(Math.max(MINUTE_MS, -overdueMs))}`,
       };
     case 'due':
       return { title, body: formatDueBody(alert, overdueText) };

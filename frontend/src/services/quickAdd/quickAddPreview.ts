@@ -5,7 +5,7 @@ import {
   type Level,
   type QuickAddField,
   type QuickAddResult,
-  type Schedule,
+  type TaskSchedule,
   type Settings,
   type TaskDraft,
   type TzMode,
@@ -49,7 +49,11 @@ export interface QuickAddPreview extends Pick<
   alternativeTime: string | null;
 }
 
-function overrideSchedule(parsed: Schedule, overrides: QuickAddOverrides, now: Date): Schedule {
+function overrideSchedule(
+  parsed: TaskSchedule,
+  overrides: QuickAddOverrides,
+  now: Date,
+): TaskSchedule {
   const { date, time, rrule, tzMode = parsed.tzMode } = overrides;
   let schedule = { ...pickSchedule(parsed), tzMode };
   if (date !== undefined || time !== undefined) {

@@ -7,7 +7,7 @@ import {
   LAST_POSITION,
   parseRecurrence,
   type Recurrence,
-  type Schedule,
+  type TaskSchedule,
 } from '@duebell/core';
 
 import { getMonth, getMonthDay, getWeekday, WEEK_DAY_COUNT } from './localDates';
@@ -63,7 +63,7 @@ function fillImplicitDays(recurrence: Recurrence, localDate: string): Recurrence
 }
 
 /** Returns the rule of `schedule` as the user sees it: with named days, and `until` as a local date. */
-export function readRecurrence(schedule: Schedule): Recurrence | null {
+export function readRecurrence(schedule: TaskSchedule): Recurrence | null {
   if (schedule.rrule === null || !hasDueTime(schedule)) {
     return null;
   }

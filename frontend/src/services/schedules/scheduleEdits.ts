@@ -9,7 +9,7 @@ import {
   parseRecurrence,
   pickSchedule,
   resolveLocalDateTime,
-  type Schedule,
+  type TaskSchedule,
   type TzMode,
 } from '@duebell/core';
 
@@ -17,11 +17,15 @@ import { getNextFullHour, type LocalDateTime } from './localDates';
 import { moveRecurrenceDay } from './recurrenceDays';
 
 /** Returns the due date and time in `schedule.tz`, or the next full hour if there is none. */
-export function getDueOrDefault(schedule: Schedule, now: Date): LocalDateTime {
+export function getDueOrDefault(schedule: TaskSchedule, now: Date): LocalDateTime {
   return hasDueTime(schedule) ? getLocalDue(schedule) : getNextFullHour(now.getTime(), schedule.tz);
 }
 
-export function changeDue(schedule: Schedule, { date, time }: LocalDateTime, now: Date): Schedule {
+export function changeDue(
+  schedule: TaskSchedule,
+  { date, time }: LocalDateTime,
+  now: Date,
+): TaskSchedule {
   const currentDue = hasDueTime(schedule) ? getLocalDue(schedule) : null;
   if (date === currentDue?.date && time === currentDue.time) {
     return pickSchedule(schedule);
@@ -35,12 +39,12 @@ export function changeDue(schedule: Schedule, { date, time }: LocalDateTime, now
 }
 
 /** Also removes the rule, which requires a due time. */
-export function clearDue(schedule: Schedule): Schedule {
+export function clearDue(schedule: TaskSchedule): TaskSchedule {
   return normalizeSchedule({ ...schedule, dueAt: null });
 }
 
 /** A new rule moves the due date to its first match. */
-export function changeRule(schedule: Schedule, rrule: string | null, now: Date): Schedule {
+export function changeRule(schedule: TaskSchedule, rrule: string | null, now: Date): TaskSchedule {
   if (rrule === null) {
     return { ...pickSchedule(schedule), rrule };
   }
@@ -49,6 +53,10 @@ export function changeRule(schedule: Schedule, rrule: string | null, now: Date):
 }
 
 /** Keeps the wall-clock time. A schedule that becomes floating moves to `deviceTimezone`. */
-export function changeTzMode(schedule: Schedule, tzMode: TzMode, deviceTimezone: string): Schedule {
+export function changeTzMode(
+  schedule: TaskSchedule,
+  tzMode: TzMode,
+  deviceTimezone: string,
+): TaskSchedule {
   return moveToTimezone({ ...pickSchedule(schedule), tzMode }, deviceTimezone);
 }

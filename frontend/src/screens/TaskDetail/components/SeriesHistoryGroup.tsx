@@ -11,7 +11,7 @@ import { FieldGroup } from '../../../components/FieldGroup/FieldGroup';
 import { FieldRow } from '../../../components/FieldRow/FieldRow';
 import { PillButton } from '../../../components/PillButton/PillButton';
 import type { Palette } from '../../../constants/palette';
-import { formatDay, formatTime } from '../../../format/dateTimeText';
+import { formatDay, formatTimeOfDay } from '../../../format/dateTimeText';
 import { formatShortDayAndTime } from '../../../format/shortTimeText';
 import { useClock } from '../../../hooks/useClock';
 import { usePalette } from '../../../hooks/usePalette';
@@ -32,7 +32,7 @@ function describeEntry(
   if (completedAt !== null) {
     const value =
       formatDay(completedAt, clock) === label
-        ? `Done at ${formatTime(completedAt, clock)}`
+        ? `Done at ${formatTimeOfDay(completedAt, clock)}`
         : `Done ${formatShortDayAndTime(completedAt, clock)}`;
     return { icon: CircleCheck, iconColor: palette.action, label, value };
   }

@@ -13,15 +13,15 @@ import {
 } from '../../../../redux/selectors/homeSelectors';
 import { buildStyles, RING_SIZE } from './ProgressRing.styles';
 
-const STROKE_WIDTH = 3.5;
-const RADIUS = (RING_SIZE - STROKE_WIDTH) / 2;
-const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const RING_THICKNESS = 3.5;
+const RING_RADIUS = (RING_SIZE - RING_THICKNESS) / 2;
+const RING_CIRCUMFERENCE = 2 * Math.PI * RING_RADIUS;
 const CIRCLE_PROPS = {
   cx: RING_SIZE / 2,
   cy: RING_SIZE / 2,
-  r: RADIUS,
+  r: RING_RADIUS,
   fill: 'none',
-  strokeWidth: STROKE_WIDTH,
+  strokeWidth: RING_THICKNESS,
 };
 const MAX_FRACTION_LENGTH = 4;
 
@@ -58,7 +58,7 @@ export function ProgressRing(): ReactElement | null {
               {...CIRCLE_PROPS}
               stroke={palette.accent}
               strokeLinecap="round"
-              strokeDasharray={[(CIRCUMFERENCE * doneCount) / totalCount, CIRCUMFERENCE]}
+              strokeDasharray={[(RING_CIRCUMFERENCE * doneCount) / totalCount, RING_CIRCUMFERENCE]}
             />
           )}
         </Svg>

@@ -12,7 +12,7 @@ import { Chip } from '../../../../components/Chip/Chip';
 import { ChipRow } from '../../../../components/ChipRow/ChipRow';
 import { LEVEL_BADGES } from '../../../../constants/levels';
 import type { Tone } from '../../../../constants/palette';
-import { formatDay, formatLocalTime, formatTime } from '../../../../format/dateTimeText';
+import { formatDay, formatLocalTime, formatTimeOfDay } from '../../../../format/dateTimeText';
 import { formatRecurrenceText } from '../../../../format/recurrenceText';
 import { formatTzMode } from '../../../../format/timezoneText';
 import { useClock } from '../../../../hooks/useClock';
@@ -57,7 +57,8 @@ export function PreviewChips({ quickAdd }: { quickAdd: QuickAdd }): ReactElement
         {dueAt === null
           ? renderChip('date', { label: 'No due time', icon: CalendarPlus, tone: 'danger' })
           : renderChip('date', { label: formatDay(dueAt, clock), icon: Calendar })}
-        {dueAt !== null && renderChip('time', { label: formatTime(dueAt, clock), icon: Clock })}
+        {dueAt !== null &&
+          renderChip('time', { label: formatTimeOfDay(dueAt, clock), icon: Clock })}
         {alternativeTime !== null && (
           <Chip
             label={`${formatLocalTime(alternativeTime, clock.uses24HourClock)} instead?`}

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@duebell/core';
 import { expect, test } from '@playwright/test';
 
 import { signIn } from './signIn';
@@ -6,7 +7,8 @@ test('a breakthrough reminder escalates to the alarm and stays done after a relo
   page,
 }) => {
   const alarmScreen = page.getByRole('alertdialog', { name: 'Alarm' });
-  await page.clock.install();
+  // The server clamps a future completion time, which near midnight would move it to yesterday.
+  await page.clock.install({ time: Date.now() - 15 * MINUTE_MS });
   await signIn(page);
   await page.getByLabel('Quick add').fill('take tablets in 1 min !!');
   await page.getByRole('button', { name: 'Add reminder' }).click();
